@@ -1,0 +1,107 @@
+import { defineMainProgram } from './definePrograms';
+
+/** About half strength and endurance, with more work against gravity and more repetitions. */
+export const STRONG_AND_TALL = defineMainProgram('strongAndTall', {
+  level: 3,
+  freeDays: 0,
+  coverExerciseId: 'wSqueeze',
+  days: {
+    1: {
+      coverExerciseId: 'yRaise',
+      warmUp: ['shoulderRoll', 'chinSweep'],
+      work: ['foreheadPress', 'backHeadPress', 'yRaise'],
+      release: ['chestOpener'],
+      extraRepetitions: 1,
+    },
+    2: {
+      coverExerciseId: 'neckLift',
+      warmUp: ['catCow', 'upwardGaze'],
+      work: ['straightBackLean', 'neckLift', 'wSqueeze'],
+      release: ['napeStretch'],
+      extraRepetitions: 1,
+    },
+    3: {
+      coverExerciseId: 'wallPlank',
+      warmUp: ['armOpener', 'standingBackBend'],
+      work: ['wallPlank', 'wallPushUp', 'goalpostRotation'],
+      release: ['wallChestStretch'],
+      extraRepetitions: 1,
+    },
+    4: {
+      coverExerciseId: 'turnPress',
+      warmUp: ['neckTurn'],
+      work: ['turnPress', 'sideHeadPress', 'chairPress'],
+      release: ['upperBackOpener'],
+      extraRepetitions: 1,
+    },
+    5: {
+      coverExerciseId: 'airplaneHold',
+      warmUp: ['forwardArmRaise', 'armOpener'],
+      work: ['airplaneHold', 'bentOverFly', 'wallAngel'],
+      release: ['wallBackStretch'],
+      extraRepetitions: 1,
+    },
+    6: {
+      coverExerciseId: 'backLegLift',
+      warmUp: ['hipShift'],
+      work: ['backLegLift', 'tallHeelRaise', 'straightBackLean'],
+      release: ['figureFour'],
+      extraRepetitions: 1,
+    },
+    7: {
+      coverExerciseId: 'sideReach',
+      warmUp: ['elbowCircle', 'bowAndArrow'],
+      work: ['smallNod', 'wSqueeze'],
+      release: ['sideReach', 'forwardFold'],
+    },
+    8: {
+      coverExerciseId: 'backHeadPress',
+      warmUp: ['chinToChest', 'upwardGaze'],
+      work: ['foreheadPress', 'backHeadPress', 'neckLift'],
+      release: ['napeStretch'],
+      extraRepetitions: 2,
+    },
+    9: {
+      coverExerciseId: 'bentOverFly',
+      warmUp: ['armOpener', 'wallSlide'],
+      work: ['yRaise', 'bentOverFly', 'goalpostRotation'],
+      release: ['wallBackStretch'],
+      extraRepetitions: 2,
+    },
+    10: {
+      coverExerciseId: 'sideHeadPress',
+      warmUp: ['chinSweep'],
+      work: ['sideHeadPress', 'turnPress', 'neckLift'],
+      release: ['upperBackOpener'],
+      extraRepetitions: 1,
+    },
+    11: {
+      coverExerciseId: 'wallAngel',
+      warmUp: ['forwardArmRaise', 'standingBackBend'],
+      work: ['wallAngel', 'wallPlank', 'tallHeelRaise'],
+      release: ['wallChestStretch'],
+      extraRepetitions: 2,
+    },
+    12: {
+      coverExerciseId: 'straightBackLean',
+      warmUp: ['catCow', 'butterflyArms'],
+      work: ['straightBackLean', 'neckLift', 'chairPress'],
+      release: ['forwardFold'],
+      extraRepetitions: 2,
+    },
+    13: {
+      coverExerciseId: 'goalpostRotation',
+      warmUp: ['armOpener', 'wallSlide'],
+      work: ['goalpostRotation', 'airplaneHold', 'wallAngel'],
+      release: ['hipFlexorStretch'],
+      extraRepetitions: 2,
+    },
+    14: {
+      coverExerciseId: 'airplaneHold',
+      warmUp: ['chinSweep'],
+      work: ['neckLift', 'yRaise', 'airplaneHold'],
+      release: ['wallChestStretch'],
+      extraRepetitions: 2,
+    },
+  },
+});
