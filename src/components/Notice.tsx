@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { createStyles, SurfaceContext, useTheme } from '@/theme';
+
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const VARIANTS = {
+  info: { icon: 'info', tone: 'primary', background: 'tint', surface: 'tint' },
+  warning: { icon: 'warning', tone: 'warning', background: 'warningTint', surface: 'card' },
+  error: { icon: 'error', tone: 'error', background: 'errorTint', surface: 'card' },
+} as const;
+
+export interface NoticeProps {
+  variant?: keyof typeof VARIANTS;
+  title?: string;
+  message: string;
+  icon?: IconName;
+  action?: ButtonAction;
+  testID?: string;
+}
+
+export function Notice({ variant = 'info', title, message, icon, action, testID }: NoticeProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { icon: defaultIcon, tone, background, surface } = VARIANTS[variant];
+  const isError = variant === 'error';
+  useAnnouncement(isError ? message : undefined);
+
+  return (
+    <SurfaceContext value={surface}>
+      <View testID={testID} style={[styles.notice, { backgroundColor: colors[background] }]}>
+        <Icon name={icon ?? defaultIcon} tone={tone} />
+        <View style={styles.body}>
+          <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
+            {title ? <Text variant="bodyStrong">{title}</Text> : null}
+            <Text variant="bodySmall">{message}</Text>
+          </View>
+          {action && <Button variant="secondary" compact style={styles.action} {...action} />}
+        </View>
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.xl },
+  body: { flex: 1, gap: spacing.md },
+  texts: { gap: spacing.xs, paddingTop: spacing.xxs },
+  action: { alignSelf: 'flex-start' },
+}));

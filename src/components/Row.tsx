@@ -1,0 +1,164 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles, SurfaceContext, useFillColor, useSurface } from '@/theme';
+
+import { Checkbox } from './Checkbox';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Radio } from './Radio';
+import { getSelectionOutline } from './selectionOutline';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps extends Omit<ViewProps, 'children'> {
+  title: string;
+  /** The language of `title`, where it differs from the interface's. */
+  titleLanguage?: string;
+  subtitle?: string;
+  /** An icon in a circle, in place of `leading`. */
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls of their own, placed outside the row's touch target. */
+  actions?: ReactNode;
+  chevron?: boolean;
+  variant?: 'plain' | 'card';
+  destructive?: boolean;
+  /** Roles checkbox and radio draw their mark from `selected`. */
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  selected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function Row({
+  title,
+  titleLanguage,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  chevron = false,
+  variant = 'plain',
+  destructive = false,
+  role = 'button',
+  selected = false,
+  disabled,
+  onPress,
+  onLongPress,
+  style,
+  ...viewProps
+}: RowProps) {
+  const styles = useStyles();
+  const fillStyle = { backgroundColor: useFillColor() };
+  const parentSurface = useSurface();
+  const isCard = variant === 'card';
+  const restingSurface = isCard ? 'card' : parentSurface;
+  const bodyStyle = [styles.body, isCard && styles.cardBody];
+
+  const content = (
+    <>
+      {role === 'radio' && <Radio checked={selected} />}
+      {icon ? <IconTile icon={icon} variant={destructive ? 'dangerTint' : 'secondary'} /> : leading}
+      <View style={styles.details}>
+        <View style={styles.titles}>
+          <Text
+            variant="bodyStrong"
+            tone={destructive ? 'error' : 'default'}
+            language={titleLanguage}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="bodySmall" tone="quiet">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {role === 'checkbox' && <Checkbox checked={selected} />}
+      {chevron && <Icon name="chevron-right" />}
+    </>
+  );
+
+  return (
+    <SurfaceContext value={selected ? 'tint' : restingSurface}>
+      <View
+        style={[
+          styles.row,
+          isCard ? [styles.card, fillStyle] : styles.plain,
+          selected && styles.selected,
+          selected && isCard && styles.outlined,
+          style,
+        ]}
+      >
+        {onPress ? (
+          <Touchable
+            role={role}
+            aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
+            disabled={disabled}
+            onPress={onPress}
+            onLongPress={onLongPress}
+            style={bodyStyle}
+            pressedStyle={selected || isCard ? styles.dimmed : fillStyle}
+            {...viewProps}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={bodyStyle} {...viewProps}>
+            {content}
+          </View>
+        )}
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = createStyles((theme) => {
+  const { colors, opacity, radii, sizes, spacing } = theme;
+  return {
+    row: { flexDirection: 'row', alignItems: 'center' },
+    // The highlight extends into the gutter, so that the content stays aligned with the screen's.
+    plain: {
+      marginHorizontal: -spacing.sm,
+      marginVertical: sizes.hairline,
+      borderRadius: radii.lg,
+    },
+    card: { borderRadius: radii.xl },
+    selected: { backgroundColor: colors.tint },
+    outlined: getSelectionOutline(theme),
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.row,
+      padding: spacing.sm,
+      borderRadius: radii.lg,
+      outlineOffset: -sizes.border,
+    },
+    cardBody: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderRadius: radii.xl,
+      outlineOffset: sizes.border,
+    },
+    dimmed: { opacity: opacity.pressedContent },
+    // A trailing element that would squeeze the titles moves below them.
+    details: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.minLabelWidth, gap: spacing.xxs },
+    actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+  };
+});

@@ -1,0 +1,49 @@
+import { KeyboardAvoidingView, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, type Theme } from '@/theme';
+
+export interface ScreenProps extends Pick<ViewProps, 'children' | 'testID'> {
+  /** False where a tab bar below the screen already clears the home indicator. */
+  insetBottom?: boolean;
+}
+
+/** The root of every screen: background, safe areas and keyboard avoidance. */
+export function Screen({ insetBottom = true, children, testID }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = insetBottom ? insets.bottom : 0;
+  const paddingHorizontal = Math.max(insets.left, insets.right);
+
+  // Edge-to-edge Android does not resize the window, so it needs the padding behaviour as iOS does.
+  // The keyboard covers the bottom inset, hence the negative offset.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.screen}
+    >
+      <View
+        role="main"
+        testID={testID}
+        style={[styles.screen, { paddingTop: insets.top, paddingBottom, paddingHorizontal }]}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The centred column, with its gutters, that a screen's content sits in. */
+export function getColumnStyle({ sizes, spacing }: Theme): ViewStyle {
+  return {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    paddingHorizontal: spacing.lg,
+  };
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.screen },
+}));

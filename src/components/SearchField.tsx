@@ -1,0 +1,62 @@
+import { useRef } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { createStyles } from '@/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
+
+export interface SearchFieldProps extends Omit<InputProps, 'style' | 'ref'> {
+  /** The placeholder, and the name that screen readers speak. */
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery() {
+    inputProps.onChangeText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.field}>
+      <Input
+        ref={inputRef}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...inputProps}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="search" tone="quiet" />
+      </View>
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('kit.clearSearch')}
+          onPress={clearQuery}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  field: { justifyContent: 'center' },
+  input: { paddingHorizontal: spacing.xxxl, borderRadius: radii.pill },
+  searchIcon: { position: 'absolute', start: spacing.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', end: spacing.xxs },
+}));

@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/i18n';
+import { createStyles, SurfaceContext, useTheme } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useTransitionValue } from './useTransitionValue';
+import { getWebProps } from './webProps';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stacked actions that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  testID?: string;
+}
+
+export function Sheet({ visible, ...panelProps }: SheetProps) {
+  // The panel animates itself: iOS cannot present a modal while another is animating out.
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      animationType="none"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      onRequestClose={panelProps.onClose}
+    >
+      <SurfaceContext value="sheet">
+        <SheetPanel {...panelProps} />
+      </SurfaceContext>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const { t, isRtl } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const opacity = useTransitionValue(1, 0);
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
+  const safePadding = {
+    paddingTop: insets.top + spacing.xl,
+    paddingBottom: Math.max(insets.bottom, spacing.xl),
+  };
+
+  // In a browser the modal is outside the root view, so it does not inherit `dir`.
+  return (
+    <View style={styles.fill} {...getWebProps({ dir: isRtl ? 'rtl' : 'ltr' })}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, styles.frame, safePadding]}>
+          <Animated.View
+            testID={testID}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { transform: [{ translateY }] }]}
+          >
+            <View style={styles.header}>
+              <Text variant="headline" heading style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+            </View>
+            {children ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                {...getWebProps({ tabIndex: 0 })}
+              >
+                {children}
+              </ScrollView>
+            ) : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  scrim: { backgroundColor: colors.scrim },
+  frame: { alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+    borderRadius: radii.xl,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1, alignSelf: 'center' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+}));

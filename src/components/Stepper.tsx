@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { createStyles, useFillColor } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+// Rounds away binary floating-point error, so that 1.1 + 0.1 is 1.2.
+const SIGNIFICANT_DIGITS = 12;
+
+export interface StepperProps {
+  /** What the value is, for the buttons' screen-reader names. */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  /** The value with its unit, such as "30 s". Defaults to the localized number. */
+  valueText?: string;
+  onChange: (value: number) => void;
+  testID?: string;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  valueText,
+  onChange,
+  testID,
+}: StepperProps) {
+  const styles = useStyles();
+  const { t, format } = useTranslation();
+  const backgroundColor = useFillColor();
+
+  function changeBy(delta: number) {
+    const nextValue = Number((value + delta).toPrecision(SIGNIFICANT_DIGITS));
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      testID={testID}
+      style={[styles.stepper, { backgroundColor }]}
+    >
+      <IconButton
+        icon="remove"
+        label={t('kit.decrease', { name: label })}
+        disabled={value <= min}
+        onPress={() => changeBy(-step)}
+      />
+      <Text variant="bodyStrong" align="center" tabular aria-live="polite" style={styles.value}>
+        {valueText ?? format.number(value)}
+      </Text>
+      <IconButton
+        icon="add"
+        label={t('kit.increase', { name: label })}
+        disabled={value >= max}
+        onPress={() => changeBy(step)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, sizes }) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', borderRadius: radii.xl },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.control },
+}));

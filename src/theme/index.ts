@@ -1,0 +1,8 @@
+export type { ColorName, Colors } from './colors';
+export { createStyles } from './createStyles';
+export { FONT_SOURCES } from './fonts';
+export { SurfaceContext, useFillColor, useSurface, useToneColor } from './surfaces';
+export type { Surface, Tone } from './surfaces';
+export { ThemeProvider, useReducedMotion, useTheme } from './ThemeProvider';
+export { THEMES, type ColorScheme, type Theme } from './themes';
+export { getMaxFontScale, getTextStyle, type TextVariant } from './typography';
