@@ -1,0 +1,220 @@
+import { CROSSED_ARMS, HANGING_SEATED } from '../pose/arms';
+import type { AimedArm, TouchingArm } from '../pose/types';
+import type { ClipDefinitions } from './types';
+
+const FINGERTIPS_ON_SHOULDER: TouchingArm = {
+  touch: 'shoulder',
+  contact: 'fingertips',
+  heelLift: 25,
+};
+const REACHING_FORWARD: AimedArm = { upperArm: [0, -0.1, 1], palm: [-1, 0, 0] };
+const FORWARD_PALM_DOWN: AimedArm = {
+  upperArm: [0.05, -0.2, 1],
+  forearm: [0, -0.08, 1],
+  palm: [0, -1, 0],
+};
+
+export const MOBILITY_CLIPS: ClipDefinitions = {
+  shoulderRoll: {
+    camera: { azimuth: 48, shot: 'chest' },
+    start: { arms: HANGING_SEATED, shoulderLift: -3 },
+    move: [
+      { shoulderLift: 9, shoulderSqueeze: -1.1 },
+      { shoulderLift: 23, shoulderSqueeze: 0 },
+      { shoulderLift: 9, shoulderSqueeze: 1.1 },
+    ],
+    path: 'cycle',
+    arrows: [{ at: 'leftShoulder', arc: [-70, 220], radius: 6, shift: [-18, 0] }],
+    muscles: { upperTrapezius: 'both' },
+  },
+  neckTurn: {
+    camera: { azimuth: 0, elevation: 2, shot: 'head' },
+    move: [{ headTurn: 60 }],
+    arrows: [{ at: 'crown', arc: [-15, -175], radius: 10, flatten: 0.3, shift: [0, 7] }],
+    muscles: { sternocleidomastoid: 'right' },
+    leftSide: ['nose', 'left'],
+  },
+  neckTilt: {
+    camera: { azimuth: 0, elevation: 2, shot: 'head' },
+    move: [{ headSide: 30 }],
+    arrows: [{ at: 'head', arc: [135, 190], radius: 16 }],
+    muscles: { upperTrapezius: 'right' },
+    leftSide: ['crown', 'left'],
+  },
+  chinToChest: {
+    camera: { azimuth: 82, elevation: 2, shot: 'head' },
+    move: [{ headFlex: 44, headNod: 4 }],
+    arrows: [{ trace: 'forehead', shift: [6, -3] }],
+    muscles: { neckExtensors: 'both' },
+  },
+  upwardGaze: {
+    camera: { azimuth: 65, shot: 'chest' },
+    start: { leftArm: { touch: 'breastbone', shift: [0, -2, 0] }, upperBackFlex: 3 },
+    move: [{ upperBackFlex: -8, headFlex: -16 }],
+    arrows: [{ at: 'head', arc: [-15, 25], radius: 24 }],
+    muscles: { upperBackExtensors: 'both' },
+    outline: true,
+  },
+  chinSweep: {
+    camera: { azimuth: 0, elevation: 0, shot: 'head' },
+    start: { headFlex: 35 },
+    move: [{ headFlex: 24, headTurn: 52 }],
+    arrows: [{ at: 'chest', arc: [-90, -160], radius: 15, shift: [0, 19] }],
+    muscles: { levatorScapulae: 'right' },
+    leftSide: ['chin', 'left'],
+  },
+  shoulderSeesaw: {
+    camera: { azimuth: 0, shot: 'chest' },
+    start: { arms: HANGING_SEATED },
+    move: [{ leftShoulderLift: 24, rightShoulderLift: -8 }],
+    arrows: [
+      { at: 'leftShoulder', angle: 90, shift: [-13, 3] },
+      { at: 'rightShoulder', angle: -90, shift: [11, 9] },
+    ],
+    muscles: { upperTrapezius: 'left' },
+    leftSide: ['leftShoulder', 'up'],
+  },
+  elbowCircle: {
+    camera: { azimuth: 15, shot: 'chest' },
+    start: {
+      arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [-0.6, 0, -1], heelLift: 5, elbow: [0.3, -1, 0] },
+    },
+    move: [
+      {
+        arms: {
+          ...FINGERTIPS_ON_SHOULDER,
+          fingers: [-0.1, 0, -1],
+          heelLift: 30,
+          elbow: [0, -0.3, 1],
+        },
+      },
+      {
+        arms: {
+          ...FINGERTIPS_ON_SHOULDER,
+          fingers: [-1, 0, -0.7],
+          heelLift: 75,
+          elbow: [1, 0.3, 0.7],
+        },
+      },
+      {
+        arms: {
+          ...FINGERTIPS_ON_SHOULDER,
+          fingers: [-1, 0, -0.1],
+          heelLift: 25,
+          elbow: [1, -0.3, 0],
+        },
+        shoulderSqueeze: 0.6,
+      },
+    ],
+    path: 'cycle',
+    arrows: [
+      { at: 'chest', arc: [-40, 250], radius: 7, shift: [-42, -12] },
+      { at: 'chest', arc: [220, -70], radius: 7, shift: [38, -12] },
+    ],
+    muscles: { deltoid: 'both' },
+  },
+  forwardArmRaise: {
+    camera: { azimuth: 65, shot: 'waist' },
+    move: [{ arms: REACHING_FORWARD }, { arms: { upperArm: [0.12, 1, 0.42], palm: [-1, 0, 0] } }],
+    arrows: [{ at: 'chest', arc: [-15, 55], radius: 72 }],
+    muscles: { deltoid: 'both' },
+  },
+  armOpener: {
+    camera: { azimuth: 25, elevation: 18, shot: 'waist' },
+    start: { arms: { upperArm: [-0.12, -0.15, 1], palm: [-1, 0, 0], hand: 'flat' } },
+    move: [
+      { arms: { upperArm: [1, -0.15, 0.05], palm: [0, 0, 1], hand: 'flat' }, shoulderSqueeze: 0.5 },
+    ],
+    arrows: [
+      { trace: 'leftHand', range: [0.4, 0.8], shift: [0, -13] },
+      { trace: 'rightHand', range: [0.2, 0.55], shift: [0, -13] },
+    ],
+    muscles: { chest: 'both' },
+  },
+  trunkTurn: {
+    camera: { azimuth: 0, shot: 'thighs' },
+    start: CROSSED_ARMS,
+    move: [{ upperBackTurn: 30, lowerBackTurn: 14 }],
+    arrows: [{ at: 'crown', arc: [-15, -175], radius: 17, flatten: 0.3, shift: [0, 10] }],
+    muscles: { obliques: 'both' },
+    leftSide: ['nose', 'left'],
+  },
+  bowAndArrow: {
+    camera: { azimuth: 55, elevation: 10, shot: 'waist' },
+    start: { arms: { ...REACHING_FORWARD, hand: 'fist' } },
+    move: [
+      {
+        upperBackTurn: 24,
+        lowerBackTurn: 8,
+        headTurn: -15,
+        leftShoulderSqueeze: 0.8,
+        leftArm: {
+          upperArm: [1, -0.12, -0.15],
+          forearm: [-0.7, 0.1, 0.8],
+          palm: [0, -1, 0],
+          hand: 'fist',
+        },
+        rightArm: { ...REACHING_FORWARD, hand: 'fist', space: 'room' },
+      },
+    ],
+    arrows: [{ at: 'leftElbow', angle: 180, length: 20, shift: [4, 14] }],
+    muscles: { deltoid: 'left' },
+    leftSide: ['leftElbow', 'back'],
+  },
+  ceilingReach: {
+    camera: { azimuth: 0, shot: 'waist' },
+    start: { arms: { upperArm: [0.45, -1, 0.35], forearm: [0.1, 1, 0.15], palm: [-0.2, 0, 1] } },
+    move: [
+      { leftArm: { upperArm: [1, 0.1, 0.6], forearm: [-0.25, 1, -0.1], palm: [-0.2, 0, 1] } },
+      {
+        leftArm: {
+          upperArm: [0.2, 1, 0.12],
+          forearm: [0.05, 1, 0.04],
+          palm: [-0.2, 0, 1],
+          hand: 'flat',
+        },
+      },
+    ],
+    arrows: [{ at: 'leftHand', angle: 90, length: 24, shift: [-18, -6] }],
+    muscles: { flank: 'left' },
+    leftSide: ['leftElbow', 'up'],
+  },
+  armGlide: {
+    camera: { azimuth: 0, shot: 'waist' },
+    start: {
+      leftArm: {
+        upperArm: [1, -0.4, 0.15],
+        forearm: [0.05, 1, 0.05],
+        fingers: [0.8, 0.7, 0.1],
+        palm: [-0.7, 0.8, 0],
+      },
+    },
+    move: [
+      {
+        headSide: 20,
+        leftArm: {
+          upperArm: [1, -0.3, 0.15],
+          forearm: [1, 0, 0.15],
+          fingers: [1, -0.3, 0.15],
+          palm: [0, 1, 0.1],
+          hand: 'flat',
+        },
+      },
+    ],
+    arrows: [
+      { at: 'leftElbow', arc: [60, 18], radius: 46 },
+      { at: 'head', arc: [80, 135], radius: 20 },
+    ],
+    muscles: { wholeArm: 'left' },
+    leftSide: ['crown', 'left'],
+  },
+  wristWave: {
+    camera: { azimuth: 62, shot: 'chest' },
+    start: { arms: { ...FORWARD_PALM_DOWN, fingers: [0, -1, 0.6], palm: [0, -0.6, -1] } },
+    move: [
+      { arms: { ...FORWARD_PALM_DOWN, fingers: [0, 1, 0.65], palm: [0, -0.65, 1], hand: 'flat' } },
+    ],
+    arrows: [{ at: 'rightHand', arc: [-35, 45], radius: 20, shift: [-4, -7] }],
+    muscles: { forearm: 'both' },
+  },
+};

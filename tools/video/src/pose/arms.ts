@@ -1,0 +1,33 @@
+import type { AimedArm, ArmPose, Pose, TouchingArm } from './types';
+
+export const HANGING: AimedArm = {
+  upperArm: [0.2, -1, -0.02],
+  forearm: [0.16, -1, 0.18],
+  palm: [-1, 0, -0.15],
+};
+
+/** Wide enough to clear the thighs and the seat. */
+export const HANGING_SEATED: AimedArm = {
+  upperArm: [0.25, -1, -0.02],
+  forearm: [0.36, -1, 0.16],
+  palm: [-1, 0, -0.1],
+};
+
+export const ON_THIGH: TouchingArm = { touch: 'thigh' };
+
+export const GOALPOST: AimedArm = {
+  upperArm: [1, -0.08, 0.12],
+  forearm: [0, 1, 0.08],
+  palm: [0, 0, 1],
+  hand: 'flat',
+};
+
+/** The left forearm lies over the right one. */
+export const CROSSED_ARMS: Pose = {
+  rightArm: { touch: 'oppositeShoulder' },
+  leftArm: { touch: 'oppositeShoulder', contact: 'fingertips', shift: [-3, 2, 0], heelLift: 6 },
+};
+
+/** A resting arm takes no part in the exercise, so the camera may crop it. */
+export const isResting = (arm: ArmPose) =>
+  arm === HANGING || arm === HANGING_SEATED || arm === ON_THIGH;
