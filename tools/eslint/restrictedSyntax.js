@@ -1,0 +1,31 @@
+const THEME_PROPERTIES =
+  '/^(fontSize|lineHeight|border.*Radius|padding.*|margin.*|gap|rowGap|columnGap)$/';
+
+const RAW_STYLE_VALUES = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
+    message: 'Take colours from the theme.',
+  },
+  {
+    selector: `Property[key.name=${THEME_PROPERTIES}] > Literal.value[raw=/^[1-9]/]`,
+    message: 'Take type sizes, radii and spacing from the theme.',
+  },
+];
+
+const UNSUPPORTED_INTL = [
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+    message: 'Hermes implements only Intl.Collator, Intl.NumberFormat and Intl.DateTimeFormat.',
+  },
+  {
+    selector: 'Property[key.name="style"][value.value="unit"]',
+    message: 'Hermes formats style "unit" incorrectly on iOS.',
+  },
+  {
+    selector: 'MemberExpression[property.name=/^(formatRange|toSorted)$/]',
+    message: 'Hermes does not implement this method.',
+  },
+];
+
+module.exports = { RAW_STYLE_VALUES, UNSUPPORTED_INTL };
