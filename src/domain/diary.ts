@@ -1,0 +1,57 @@
+import { toLocalDate, type LocalDate, type ZonedTime } from './localDate';
+
+export const DIARY_SOURCES = ['app', 'shortcut'] as const;
+
+export const DIARY_LIMITS = {
+  scale: { min: 0, max: 10 },
+  systolic: { min: 70, max: 250 },
+  diastolic: { min: 40, max: 150 },
+  pulse: { min: 30, max: 220 },
+  noteLength: 500,
+} as const;
+
+export interface DiaryStamp {
+  readonly id: string;
+  /** Epoch milliseconds. */
+  readonly at: number;
+  /** The date and offset at `at`. They are never recomputed. */
+  readonly localDate: LocalDate;
+  readonly utcOffsetMinutes: number;
+  readonly source: (typeof DIARY_SOURCES)[number];
+}
+
+export interface DiaryValues {
+  readonly comfort: number;
+  /** `stiffness` and `headache` are null in an entry made by Feedback or a shortcut. */
+  readonly stiffness: number | null;
+  readonly headache: boolean | null;
+  readonly systolic: number | null;
+  readonly diastolic: number | null;
+  readonly pulse: number | null;
+  readonly note: string;
+}
+
+export interface DiaryEntry extends DiaryStamp, DiaryValues {}
+
+export function createDiaryStamp(
+  id: string,
+  time: ZonedTime,
+  source: DiaryStamp['source'],
+): DiaryStamp {
+  const { epochMs, utcOffsetMinutes } = time;
+  return { id, at: epochMs, localDate: toLocalDate(time), utcOffsetMinutes, source };
+}
+
+/** An entry that records comfort alone. */
+export function createComfortEntry(stamp: DiaryStamp, comfort: number): DiaryEntry {
+  return {
+    ...stamp,
+    comfort,
+    stiffness: null,
+    headache: null,
+    systolic: null,
+    diastolic: null,
+    pulse: null,
+    note: '',
+  };
+}
