@@ -1,0 +1,77 @@
+import {
+  addDays,
+  toWallClock,
+  type LocalDate,
+  type Weekday,
+  type ZonedTime,
+} from '@/domain/localDate';
+
+const DATE_STYLES = {
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonthShort: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  monthYearShort: { month: 'short', year: 'numeric' },
+  monthShort: { month: 'short' },
+  weekdayLong: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayNarrow: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
+
+/** Intl constructors take milliseconds each, so every formatter is built on first use, once. */
+function memoizeByOptions<Options, Result>(create: (options: Options) => Result) {
+  const cache = new Map<string, Result>();
+  return (options: Options): Result => {
+    const cacheKey = JSON.stringify(options);
+    const result = cache.get(cacheKey) ?? create(options);
+    cache.set(cacheKey, result);
+    return result;
+  };
+}
+
+/** `uses24HourClock` is the device setting; null selects the default of `localeTag`. */
+export function createFormatter(localeTag: string, uses24HourClock: boolean | null) {
+  const getNumberFormat = memoizeByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
+  );
+  const getDateFormat = memoizeByOptions(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+  );
+  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+  if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
+
+  const number = (value: number) => getNumberFormat({}).format(value);
+  const date = (localDate: LocalDate, style: DateStyle) =>
+    getDateFormat(DATE_STYLES[style]).format(new Date(localDate));
+
+  return {
+    number,
+    date,
+    /** Exactly one fraction digit. */
+    decimal: (value: number) =>
+      getNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(value),
+    percent: (wholePercent: number) =>
+      getNumberFormat({ style: 'percent' }).format(wholePercent / 100),
+    /** m:ss */
+    duration: (totalSeconds: number) => {
+      const seconds = getNumberFormat({ minimumIntegerDigits: 2 }).format(totalSeconds % 60);
+      return `${number(Math.floor(totalSeconds / 60))}:${seconds}`;
+    },
+    weekday: (weekday: Weekday, style: DateStyle) =>
+      date(addDays(REFERENCE_SUNDAY, weekday), style),
+    /** The wall-clock time where `time` was recorded. */
+    time: (time: ZonedTime) => getDateFormat(timeOptions).format(toWallClock(time)),
+    /** `time` is HH:mm. */
+    timeOfDay: (time: string) =>
+      getDateFormat(timeOptions).format(new Date(`${REFERENCE_SUNDAY}T${time}:00Z`)),
+    /** Joins independent labels, such as a duration and an exercise count. Not for sentences. */
+    labels: (...labels: string[]) => labels.join(' · '),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;

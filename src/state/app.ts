@@ -1,0 +1,77 @@
+import { create } from 'zustand';
+
+import type { Settings } from '@/domain/settings';
+import { getServices, installServices, type Services } from '@/services';
+import { DatabaseLockedError } from '@/services/sql';
+import { DatabaseTooNewError } from '@/storage/migrate';
+
+import { openDatabase } from './database';
+import { loadDisclaimer } from './disclaimer';
+import { loadEntitlement, verifyEntitlementIfDue } from './entitlement';
+import { applyInterfaceLanguage } from './language';
+import { endResumableSessionIfExpired, loadResumableSession } from './session/recovery';
+import { sendPlayerCommand } from './session/store';
+import { loadSettings, useSettings } from './settings';
+import { refreshTime, useTimeStore } from './time';
+import { loadUserData } from './userData';
+import { refreshVoiceList } from './voice/coachVoice';
+
+export type LoadFailure = 'databaseLocked' | 'databaseTooNew' | 'loadFailed';
+
+export const useAppStore = create<{ status: 'loading' | 'ready' | LoadFailure }>(() => ({
+  status: 'loading',
+}));
+
+function handleForeground(): void {
+  refreshTime();
+  refreshVoiceList();
+  void applyInterfaceLanguage();
+  void verifyEntitlementIfDue();
+  void endResumableSessionIfExpired();
+}
+
+function handleSettingsChange(settings: Settings, previous: Settings): void {
+  if (settings.interfaceLanguage !== previous.interfaceLanguage) void applyInterfaceLanguage();
+}
+
+function handleTimeChange(time: { today: string }, previous: { today: string }): void {
+  if (time.today !== previous.today) void verifyEntitlementIfDue();
+}
+
+/** Starts everything that runs for the life of the process once the stores are loaded. */
+function startBackgroundWork(): void {
+  const { device, interruptions } = getServices();
+  device.addForegroundListener(handleForeground);
+  interruptions?.addListener(() => sendPlayerCommand('interrupt'));
+  useSettings.subscribe(handleSettingsChange);
+  useTimeStore.subscribe(handleTimeChange);
+  refreshVoiceList();
+  void verifyEntitlementIfDue();
+}
+
+function classifyLoadError(error: unknown): LoadFailure {
+  if (error instanceof DatabaseLockedError) return 'databaseLocked';
+  return error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'loadFailed';
+}
+
+/** Opens the database and fills the stores. It needs no screen, as a shortcut may launch with none. */
+export async function startApp(services: Services): Promise<void> {
+  installServices(services);
+  try {
+    refreshTime();
+    await Promise.all([openDatabase(), loadDisclaimer()]);
+    await Promise.all([
+      loadSettings().then(applyInterfaceLanguage),
+      loadEntitlement(),
+      loadUserData(),
+      loadResumableSession(),
+    ]);
+  } catch (error) {
+    // The error screen uses the device language, or English if that fails to load too.
+    await applyInterfaceLanguage().catch(() => undefined);
+    useAppStore.setState({ status: classifyLoadError(error) });
+    return;
+  }
+  useAppStore.setState({ status: 'ready' });
+  startBackgroundWork();
+}

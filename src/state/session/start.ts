@@ -1,0 +1,119 @@
+import { getProgram, getProgramDay } from '@/content/programs';
+import type { Access, AccessTarget } from '@/domain/access';
+import type { Enrollment } from '@/domain/enrollment';
+import { toLocalDate } from '@/domain/localDate';
+import { createProgress } from '@/domain/player/reducer';
+import type { SessionItem } from '@/domain/program';
+import type { Routine } from '@/domain/routine';
+import type { SessionHeader } from '@/domain/sessionLog';
+import { createTaskQueue } from '@/domain/taskQueue';
+import { getServices } from '@/services';
+
+import { useDisclaimerStore } from '../disclaimer';
+import { enrollInProgram, findProgramEnrollment } from '../enrollments';
+import { checkAccess } from '../entitlement';
+import { createPlan } from '../plans';
+import { useSettings } from '../settings';
+import { getZonedTime } from '../time';
+import { getTodayWorkout } from '../todayWorkout';
+import { useUserData } from '../userData';
+import { endResumableSession, endResumableSessionIfExpired } from './recovery';
+import { runSession } from './runner';
+import { isSessionOpen, useSessionStore } from './store';
+
+/** `program` covers main and focus programs. A focus program's `dayIndex` is 1. */
+export type SessionRequest =
+  | { readonly kind: 'program'; readonly programId: string; readonly dayIndex: number }
+  | { readonly kind: 'quick'; readonly items: readonly SessionItem[] }
+  | { readonly kind: 'routine'; readonly routine: Routine };
+
+/** `needsProgram` means that the main program is not active, or has not reached that day. */
+export type StartResult =
+  'started' | 'alreadyRunning' | 'needsDisclaimer' | 'needsProgram' | Exclude<Access, 'allowed'>;
+
+type SessionOrigin = Pick<SessionHeader, 'source'> & Partial<SessionHeader>;
+
+const enqueueTask = createTaskQueue();
+
+/** Starts are serialised, so the second tap of a double tap finds the first one's session. */
+function guardStart(start: () => Promise<StartResult>): Promise<StartResult> {
+  return enqueueTask(async () => {
+    if (!useDisclaimerStore.getState().isAccepted) return 'needsDisclaimer';
+    return isSessionOpen(useSessionStore.getState().session) ? 'alreadyRunning' : start();
+  });
+}
+
+async function runItems(
+  items: readonly SessionItem[],
+  origin: SessionOrigin,
+  enrollment?: Enrollment,
+): Promise<StartResult> {
+  const now = getZonedTime();
+  const header: SessionHeader = {
+    id: getServices().device.createUuid(),
+    refId: null,
+    dayIndex: null,
+    routineName: null,
+    enrollmentId: enrollment?.id ?? null,
+    startedAt: now.epochMs,
+    localDate: toLocalDate(now),
+    utcOffsetMinutes: now.utcOffsetMinutes,
+    ...origin,
+  };
+  const plan = createPlan(items, useSettings.getState().timingPercent, enrollment);
+  await runSession(header, createProgress(plan));
+  return 'started';
+}
+
+async function runProgramDay(programId: string, dayIndex: number): Promise<StartResult> {
+  const { items } = getProgramDay(programId, dayIndex);
+  const enrollment = findProgramEnrollment(useUserData.getState().enrollments, programId);
+  if (getProgram(programId).kind === 'focus') {
+    const origin = { source: 'focus', refId: programId, dayIndex } as const;
+    return runItems(items, origin, enrollment ?? (await enrollInProgram(programId)));
+  }
+  if (!enrollment || dayIndex > enrollment.currentDay) return 'needsProgram';
+  return runItems(items, { source: 'program', refId: programId, dayIndex }, enrollment);
+}
+
+async function runRequest(request: SessionRequest): Promise<StartResult> {
+  const target: AccessTarget =
+    request.kind === 'program' ? { ...request, program: getProgram(request.programId) } : request;
+  const access = await checkAccess(target);
+  if (access !== 'allowed') return access;
+  // The new session's first checkpoint would overwrite the stored one.
+  await endResumableSession();
+  switch (request.kind) {
+    case 'program':
+      return runProgramDay(request.programId, request.dayIndex);
+    case 'quick':
+      return runItems(request.items, { source: 'quick' });
+    case 'routine': {
+      const { id, name, items } = request.routine;
+      return runItems(items, { source: 'routine', refId: id, routineName: name });
+    }
+  }
+}
+
+export function startSession(request: SessionRequest): Promise<StartResult> {
+  return guardStart(() => runRequest(request));
+}
+
+/** Continues the resumable session if there is one. It passed the access check when it began. */
+export function startTodayWorkout(): Promise<StartResult> {
+  return guardStart(async () => {
+    await endResumableSessionIfExpired();
+    const { resumable } = useSessionStore.getState();
+    if (resumable) {
+      await runSession(resumable.header, resumable.progress);
+      return 'started';
+    }
+    const workout = getTodayWorkout();
+    if (workout.status === 'noProgram' || workout.status === 'finished') return 'needsProgram';
+    return runRequest({
+      kind: 'program',
+      programId: workout.program.id,
+      dayIndex: workout.dayIndex,
+    });
+  });
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { selectSettings, upsertSettings } from '@/storage/settings';
+
+import { getDatabase } from './database';
+import { showSaveError } from './toast';
+
+export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
+
+let storedSettings = DEFAULT_SETTINGS;
+let pendingWriteCount = 0;
+
+export async function loadSettings(): Promise<void> {
+  storedSettings = await getDatabase().read(selectSettings);
+  useSettings.setState(storedSettings, true);
+}
+
+/** Applies `changes` at once. If the write fails, reverts them and tells the user. */
+export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  useSettings.setState(changes);
+  pendingWriteCount += 1;
+  try {
+    await getDatabase().write((db) => upsertSettings(db, changes));
+    storedSettings = { ...storedSettings, ...changes };
+  } catch {
+    showSaveError();
+  }
+  pendingWriteCount -= 1;
+  if (pendingWriteCount === 0) useSettings.setState(storedSettings, true);
+}

@@ -1,0 +1,43 @@
+import type { Language } from '@/domain/language';
+import { selectVoice, type Voice, type VoiceSelection } from '@/domain/voice';
+import { loadTranslator, type Translate } from '@/i18n';
+import { getServices } from '@/services';
+
+import { resolveLanguage } from '../language';
+import { useSettings } from '../settings';
+
+const VOICE_LIST_TIMEOUT_MS = 1500;
+
+export interface CoachVoice {
+  readonly requestedLanguage: Language;
+  /** Null when the device has no usable voice. */
+  readonly selection: VoiceSelection | null;
+  /** Translates into the language of `selection`. */
+  readonly t: Translate;
+}
+
+let knownVoices: readonly Voice[] = [];
+let voiceListRequest: Promise<void> | undefined;
+
+/** Runs ahead of need, so that starting a session does not wait for the speech engine. */
+export function refreshVoiceList(): void {
+  voiceListRequest = new Promise((resolve) => {
+    setTimeout(resolve, VOICE_LIST_TIMEOUT_MS);
+    getServices()
+      .speaker.listVoices()
+      .catch(() => [])
+      .then((voices) => {
+        knownVoices = voices;
+        resolve();
+      }, resolve);
+  });
+}
+
+export async function loadCoachVoice(): Promise<CoachVoice> {
+  await voiceListRequest;
+  const requestedLanguage = resolveLanguage(useSettings.getState().voiceLanguage);
+  const { localeTags } = getServices().device.getLocale();
+  const selection = selectVoice(requestedLanguage, localeTags, knownVoices);
+  const { t } = await loadTranslator(selection?.language ?? requestedLanguage);
+  return { requestedLanguage, selection, t };
+}
