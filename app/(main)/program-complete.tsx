@@ -1,0 +1,1 @@
+export { ProgramCompleteScreen as default } from '@/features/today/ProgramCompleteScreen';

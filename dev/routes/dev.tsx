@@ -1,0 +1,1 @@
+export { DevPanel as default } from '../panel/DevPanel';

@@ -1,0 +1,90 @@
+import { useWindowDimensions, View } from 'react-native';
+import { AnimatedCircularProgress } from 'react-native-circular-progress';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getRemainingSeconds, isAnnouncing } from '@/domain/player/selectors';
+import { useTranslation } from '@/i18n';
+import { sendPlayerCommand } from '@/state/session/store';
+import { useSettings } from '@/state/settings';
+import { createStyles, useReducedMotion, useTheme } from '@/theme';
+
+import { getRingPercent, getStatusKey } from './ringContent';
+import { usePlayer } from './usePlayer';
+
+const REGULAR_MIN_WINDOW = { width: 360, height: 700 };
+const RING_SIZES = { regular: 168, compact: 136 };
+
+export function CountdownRing() {
+  const styles = useStyles();
+  const { colors, motion, sizes, spacing } = useTheme();
+  const { t, format } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const { width, height } = useWindowDimensions();
+  const voiceOn = useSettings((settings) => settings.voiceOn);
+  const { seconds, percent, statusKey, canCut } = usePlayer((player) => ({
+    seconds: player.phase === 'ended' ? 0 : getRemainingSeconds(player, player.updatedAt),
+    percent: getRingPercent(player),
+    statusKey: getStatusKey(player, voiceOn),
+    canCut: isAnnouncing(player),
+  }));
+  const isRegular = width >= REGULAR_MIN_WINDOW.width && height >= REGULAR_MIN_WINDOW.height;
+  const hasMinutes = seconds >= 60;
+
+  return (
+    <View>
+      <AnimatedCircularProgress
+        size={isRegular ? RING_SIZES.regular : RING_SIZES.compact}
+        width={spacing.sm + spacing.xxs}
+        fill={percent}
+        rotation={0}
+        lineCap="round"
+        duration={isMotionReduced ? 0 : motion.slow}
+        tintColor={colors.primary}
+        backgroundColor={colors.card}
+      />
+      <View accessible role="timer" style={[styles.overlay, styles.content]}>
+        <Text
+          variant={isRegular && !hasMinutes ? 'display' : 'title'}
+          align="center"
+          tabular
+          ltr
+          allowFontScaling={false}
+          testID="player-countdown"
+        >
+          {hasMinutes ? format.duration(seconds) : format.number(seconds)}
+        </Text>
+        <View style={styles.status}>
+          {statusKey === 'player.status.listen' && (
+            <Icon name="graphic-eq" size={sizes.iconSmall} tone="quiet" />
+          )}
+          <Text
+            variant="label"
+            tone="quiet"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            testID="player-status"
+          >
+            {t(statusKey)}
+          </Text>
+        </View>
+      </View>
+      {canCut && (
+        <Touchable
+          aria-label={t('player.startNow')}
+          onPress={() => sendPlayerCommand('cutAnnouncement')}
+          style={styles.overlay}
+          pressedStyle={styles.pressed}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  overlay: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.pill },
+  content: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  pressed: { borderWidth: sizes.border, borderColor: colors.primary },
+}));

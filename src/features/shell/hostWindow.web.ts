@@ -1,0 +1,17 @@
+import type { ViewStyle } from 'react-native';
+
+import type { Language } from '@/domain/language';
+import type { Settings } from '@/domain/settings';
+
+/** Makes scroll bars and the time input follow the app's appearance. */
+export function applyAppearance(appearance: Settings['appearance']): void {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+}
+
+export function applyLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}
+
+export function getDirectionProps(direction: 'ltr' | 'rtl', style: ViewStyle) {
+  return { dir: direction, style };
+}

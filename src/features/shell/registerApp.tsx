@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentProps } from 'react';
+
+import type { Services } from '@/services';
+import { startApp } from '@/state/app';
+
+export type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
+
+export function registerApp(services: Services, routeContext: RouteContext): void {
+  void preventAutoHideAsync();
+  void startApp(services);
+  registerRootComponent(function App() {
+    return <ExpoRoot context={routeContext} />;
+  });
+}

@@ -1,0 +1,12 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { useReducedMotion, useTheme } from '@/theme';
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  const { colors } = useTheme();
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    contentStyle: { backgroundColor: colors.screen },
+  };
+}

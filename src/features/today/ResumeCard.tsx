@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/Button';
+import { getExercise } from '@/content/exercises';
+import type { Checkpoint } from '@/domain/checkpoint';
+import { getStep } from '@/domain/player/selectors';
+import { useTranslation } from '@/i18n';
+import { openTodayWorkout } from '@/state/navigation';
+import { getSessionTitle } from '@/state/session/labels';
+import { endResumableSession } from '@/state/session/recovery';
+import { useAsyncAction } from '@/state/useAsyncAction';
+
+import { HeroCard } from './HeroCard';
+import { HeroHeading } from './HeroHeading';
+
+async function endAndOpenFeedback(): Promise<void> {
+  const logId = await endResumableSession();
+  if (logId) router.navigate(`/feedback/${logId}`);
+}
+
+export function ResumeCard({ checkpoint: { header, progress } }: { checkpoint: Checkpoint }) {
+  const translator = useTranslation();
+  const { t } = translator;
+  const ending = useAsyncAction(endAndOpenFeedback);
+  const exercise = getExercise(getStep(progress).exerciseId);
+  return (
+    <HeroCard>
+      <HeroHeading
+        overline={getSessionTitle(header, translator)}
+        title={t('today.resumeTitle')}
+        lines={[
+          t(exercise.titleKey),
+          t('player.stepOfTotal', { step: progress.stepIndex + 1, total: progress.plan.length }),
+        ]}
+        exerciseId={exercise.id}
+        icon="pause"
+      />
+      <Button
+        variant="accent"
+        icon="play-arrow"
+        label={t('player.resume')}
+        onPress={openTodayWorkout}
+      />
+      <Button variant="secondary" label={t('player.endSession')} onPress={() => ending.run()} />
+    </HeroCard>
+  );
+}

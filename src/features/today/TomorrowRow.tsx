@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import { ExercisePoster } from '@/components/ExercisePoster';
+import { ProBadge } from '@/components/ProBadge';
+import { Row } from '@/components/Row';
+import { getProgramDay } from '@/content/programs';
+import { decideAccess } from '@/domain/access';
+import type { Program } from '@/domain/program';
+import { useTranslation } from '@/i18n';
+import { useProStatus } from '@/state/entitlement';
+
+export function TomorrowRow({ program, dayIndex }: { program: Program; dayIndex: number }) {
+  const { t, format } = useTranslation();
+  const day = getProgramDay(program.id, dayIndex);
+  const isLocked =
+    decideAccess({ kind: 'program', program, dayIndex }, useProStatus()) === 'needsPro';
+  return (
+    <Row
+      variant="card"
+      leading={<ExercisePoster exerciseId={day.coverExerciseId} />}
+      title={format.labels(t('today.tomorrow'), t('common.dayNumber', { day: dayIndex }))}
+      subtitle={t(day.titleKey)}
+      trailing={isLocked && <ProBadge />}
+      chevron={!isLocked}
+      onPress={() => router.navigate(`/programs/${program.id}/${dayIndex}`)}
+    />
+  );
+}
