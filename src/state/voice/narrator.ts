@@ -15,12 +15,15 @@ export class Narrator {
   private hasEngineFailed = false;
   private hasReportedFallback = false;
 
-  constructor(private readonly voice: CoachVoice) {
+  constructor(
+    private readonly voice: CoachVoice,
+    private readonly isVoiceOn: () => boolean,
+  ) {
     this.t = voice.t;
   }
 
   isAudible(): boolean {
-    return useSettings.getState().voiceOn && !this.hasEngineFailed;
+    return this.isVoiceOn() && !this.hasEngineFailed;
   }
 
   /** Calls `onEnd` when `text` has been spoken or, without a voice, after its reading time. */
@@ -80,6 +83,8 @@ export class Narrator {
 }
 
 /** Uses the voice language that is set now. */
-export async function createNarrator(): Promise<Narrator> {
-  return new Narrator(await loadCoachVoice());
+export async function createNarrator(
+  isVoiceOn = () => useSettings.getState().voiceOn,
+): Promise<Narrator> {
+  return new Narrator(await loadCoachVoice(), isVoiceOn);
 }
