@@ -1,0 +1,21 @@
+import type { Routine } from '@/domain/routine';
+import { getServices } from '@/services';
+import { deleteRoutine, upsertRoutine } from '@/storage/routines';
+
+import { writeUserData } from './userData';
+
+/** Updates the routine with `id`, or creates one when `id` is omitted. Resolves with the id. */
+export async function saveRoutine(
+  { name, items }: Pick<Routine, 'name' | 'items'>,
+  id = getServices().device.createUuid(),
+): Promise<string> {
+  const now = getServices().clock.now();
+  await writeUserData((db) =>
+    upsertRoutine(db, { id, name, items, createdAt: now, updatedAt: now }),
+  );
+  return id;
+}
+
+export function removeRoutine(id: string): Promise<void> {
+  return writeUserData((db) => deleteRoutine(db, id));
+}
