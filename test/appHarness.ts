@@ -24,6 +24,8 @@ export async function launchApp(serviceOverrides = {}) {
 
 /** Kills the app, and starts it again on the same storage after `downtimeMs`. */
 export async function relaunchApp(services, downtimeMs = 0) {
+  // Both launches share one connection, so queued statements must finish first.
+  await advanceTime(0);
   const relaunchTime = Date.now() + downtimeMs;
   jest.clearAllTimers();
   jest.setSystemTime(relaunchTime);

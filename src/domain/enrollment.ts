@@ -34,6 +34,11 @@ export function countDaysDone(enrollment: Enrollment): number {
   return enrollment.status === 'completed' ? enrollment.currentDay : enrollment.currentDay - 1;
 }
 
+/** The latest day that can be played on `date`. Later days can only be previewed. */
+export function getLatestPlayableDay(enrollment: Enrollment, date: LocalDate): number {
+  return enrollment.advancedOn.includes(date) ? countDaysDone(enrollment) : enrollment.currentDay;
+}
+
 /** Returns `enrollment` itself when `log` does not advance it. */
 export function advanceEnrollment(
   enrollment: Enrollment,

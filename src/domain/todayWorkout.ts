@@ -1,5 +1,5 @@
 import { decideAccess } from './access';
-import { countDaysDone, type Enrollment } from './enrollment';
+import { getLatestPlayableDay, type Enrollment } from './enrollment';
 import type { ProStatus } from './entitlement';
 import type { LocalDate } from './localDate';
 import type { Program } from './program';
@@ -27,11 +27,9 @@ export function resolveTodayWorkout<TextKey extends string>(
 ): TodayWorkout<TextKey> {
   if (!enrolled) return { status: 'noProgram' };
   const { program, enrollment } = enrolled;
-  const dayIndex = enrollment.currentDay;
+  const dayIndex = getLatestPlayableDay(enrollment, today);
   if (enrollment.status === 'completed') return { ...enrolled, status: 'finished', dayIndex };
-  if (enrollment.advancedOn.includes(today)) {
-    return { ...enrolled, status: 'done', dayIndex: countDaysDone(enrollment) };
-  }
+  if (dayIndex < enrollment.currentDay) return { ...enrolled, status: 'done', dayIndex };
   const access = decideAccess({ kind: 'program', program, dayIndex }, proStatus);
   return { ...enrolled, status: access === 'allowed' ? 'ready' : 'locked', dayIndex };
 }

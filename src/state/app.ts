@@ -10,7 +10,7 @@ import { loadDisclaimer } from './disclaimer';
 import { loadEntitlement, verifyEntitlementIfDue } from './entitlement';
 import { applyInterfaceLanguage } from './language';
 import { endResumableSessionIfExpired, loadResumableSession } from './session/recovery';
-import { sendPlayerCommand } from './session/store';
+import { sendPlayerCommand, useSessionStore } from './session/store';
 import { loadSettings, useSettings } from './settings';
 import { refreshTime, useTimeStore } from './time';
 import { loadUserData } from './userData';
@@ -32,6 +32,7 @@ function handleForeground(): void {
 
 function handleSettingsChange(settings: Settings, previous: Settings): void {
   if (settings.interfaceLanguage !== previous.interfaceLanguage) void applyInterfaceLanguage();
+  if (settings.voiceOn !== previous.voiceOn) useSessionStore.getState().session?.restartSpeech();
 }
 
 function handleTimeChange(time: { today: string }, previous: { today: string }): void {

@@ -8,7 +8,6 @@ import { getServices } from '@/services';
 import { replaceCheckpoint } from '@/storage/checkpoint';
 
 import { getDatabase } from '../database';
-import { useSettings } from '../settings';
 import { createNarrator, type Narrator } from '../voice/narrator';
 import { Coach } from './coach';
 import { saveSession } from './save';
@@ -20,7 +19,6 @@ const CHECKPOINT_INTERVAL_MS = 3000;
 class SessionRunner {
   private session: Session;
   private readonly coach: Coach;
-  private readonly unsubscribeFromSettings: () => void;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
   private checkpointedAt = 0;
 
@@ -31,14 +29,12 @@ class SessionRunner {
       status: 'running',
       usesAudio: true,
       sendCommand: (type) => this.dispatchEvent({ type }),
+      restartSpeech: () => this.restartSpeech(),
       retrySave: () => void this.saveResult(),
     };
     this.coach = new Coach(narrator, (announcementId) =>
       this.dispatchEvent({ type: 'announcementEnded', announcementId }),
     );
-    this.unsubscribeFromSettings = useSettings.subscribe((settings, previous) => {
-      if (settings.voiceOn !== previous.voiceOn) this.restartSpeech();
-    });
   }
 
   dispatchEvent(event: PlayerEvent): void {
@@ -59,6 +55,8 @@ class SessionRunner {
 
   private restartSpeech(): void {
     const { player } = this.session;
+    // The end of the closing words releases the audio, so they must not be cancelled.
+    if (player.phase === 'ended') return;
     this.coach.performEffect({ type: isAnnouncing(player) ? 'announce' : 'stopSpeech' }, player);
   }
 
@@ -99,7 +97,6 @@ class SessionRunner {
   }
 
   private closeSession(): void {
-    this.unsubscribeFromSettings();
     const { player } = this.session;
     const wasStopped = getStepProgress(player).outcome === null;
     if (wasStopped) this.releaseAudio();

@@ -1,6 +1,6 @@
 import { getProgram, getProgramDay } from '@/content/programs';
 import type { Access, AccessTarget } from '@/domain/access';
-import type { Enrollment } from '@/domain/enrollment';
+import { getLatestPlayableDay, type Enrollment } from '@/domain/enrollment';
 import { toLocalDate } from '@/domain/localDate';
 import { createProgress } from '@/domain/player/reducer';
 import type { SessionItem } from '@/domain/program';
@@ -72,7 +72,8 @@ async function runProgramDay(programId: string, dayIndex: number): Promise<Start
     const origin = { source: 'focus', refId: programId, dayIndex } as const;
     return runItems(items, origin, enrollment ?? (await enrollInProgram(programId)));
   }
-  if (!enrollment || dayIndex > enrollment.currentDay) return 'needsProgram';
+  const today = toLocalDate(getZonedTime());
+  if (!enrollment || dayIndex > getLatestPlayableDay(enrollment, today)) return 'needsProgram';
   return runItems(items, { source: 'program', refId: programId, dayIndex }, enrollment);
 }
 

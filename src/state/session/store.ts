@@ -12,6 +12,8 @@ export interface Session {
   /** True from the first announcement until the closing words have ended. */
   readonly usesAudio: boolean;
   readonly sendCommand: (command: PlayerCommand) => void;
+  /** Applies a change of `voiceOn` to the text being spoken. */
+  readonly restartSpeech: () => void;
   readonly retrySave: () => void;
 }
 
