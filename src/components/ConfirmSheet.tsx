@@ -34,7 +34,7 @@ export function ConfirmSheet({
         loading={loading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? t('kit.cancel')} variant="secondary" onPress={onCancel} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
     </>
   );
 

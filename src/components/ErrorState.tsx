@@ -21,7 +21,7 @@ export function ErrorState({ title, onRetry, ...stateProps }: ErrorStateProps) {
       icon="error-outline"
       iconVariant="dangerTint"
       title={heading}
-      action={{ label: t('kit.retry'), icon: 'refresh', onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       {...stateProps}
     />
   );

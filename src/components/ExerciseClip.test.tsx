@@ -99,11 +99,18 @@ describe('playback', () => {
     expect(player.currentTime).toBe(0);
   });
 
-  it('holds its position while paused', () => {
+  it('waits at position 0 while paused', () => {
     const player = renderVisibleClip({ startedAt: NOW - 1000 });
     screen.rerender(<Clip startedAt={NOW - 1000} playing={false} />);
     jest.advanceTimersByTime(3000);
-    expect(player).toMatchObject({ playing: false, currentTime: 1 });
+    expect(player).toMatchObject({ playing: false, currentTime: 0 });
+  });
+
+  it('pauses in position when startedAt is null', () => {
+    const player = renderVisibleClip();
+    player.currentTime = 4;
+    screen.rerender(<Clip playing={false} />);
+    expect(player).toMatchObject({ playing: false, currentTime: 4 });
   });
 
   it('seeks and resumes when the app returns to the foreground', () => {

@@ -9,8 +9,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const VARIANTS = {
   info: { icon: 'info', tone: 'primary', background: 'tint', surface: 'tint' },
-  warning: { icon: 'warning', tone: 'warning', background: 'warningTint', surface: 'card' },
-  error: { icon: 'error', tone: 'error', background: 'errorTint', surface: 'card' },
+  warning: { icon: 'warning', tone: 'warning', background: 'warningTint', surface: 'warning' },
+  error: { icon: 'error', tone: 'error', background: 'errorTint', surface: 'error' },
 } as const;
 
 export interface NoticeProps {

@@ -6,7 +6,10 @@ const DRIFT_CHECK_INTERVAL_MS = 1000;
 /** A seek shows as a small jump, so drift below this is left alone. */
 const DRIFT_TOLERANCE_SECONDS = 0.25;
 
-/** Plays or pauses a looping `player`, in phase with `startedAt` (epoch ms) unless that is null. */
+/**
+ * Plays or pauses a looping `player`. With a `startedAt` (epoch ms) it plays in phase with that
+ * time and waits on the start pose while paused; with null it never seeks.
+ */
 export function useClipPlayback(
   player: VideoPlayer,
   playing: boolean,
@@ -15,6 +18,7 @@ export function useClipPlayback(
   useEffect(() => {
     if (!playing) {
       player.pause();
+      if (startedAt !== null) rewindPlayer(player);
       return undefined;
     }
 
@@ -38,6 +42,10 @@ export function useClipPlayback(
     }, DRIFT_CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [player, playing, startedAt]);
+}
+
+function rewindPlayer(player: VideoPlayer): void {
+  player.currentTime = 0;
 }
 
 function alignPlayer(player: VideoPlayer, startedAt: number, toleranceSeconds: number): void {

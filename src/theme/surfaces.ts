@@ -13,6 +13,8 @@ export const SURFACES = {
   sheet: { ...NEUTRAL_TEXT, background: 'sheet', fill: 'sheetCard' },
   card: { ...NEUTRAL_TEXT, background: 'card', fill: 'raised' },
   tint: { ...NEUTRAL_TEXT, background: 'tint', fill: 'screen', default: 'onTint' },
+  warning: { ...NEUTRAL_TEXT, background: 'warningTint', fill: 'screen' },
+  error: { ...NEUTRAL_TEXT, background: 'errorTint', fill: 'screen' },
   hero: {
     background: 'hero',
     fill: 'heroTrack',
