@@ -15,7 +15,11 @@ export class BillingError extends Error {
   }
 }
 
-/** Every method rejects with a BillingError. */
+export function getBillingErrorCode(error: unknown): BillingErrorCode {
+  return error instanceof BillingError ? error.code : 'failed';
+}
+
+/** Every method must settle, and rejects with a BillingError. */
 export interface Billing {
   getPlans(): Promise<readonly BillingPlan[]>;
   purchase(productId: string): Promise<Subscription>;
