@@ -1,0 +1,3 @@
+import { createSurfaceRecorder } from './surfaceRecorder';
+
+export const surfaceRecorder = createSurfaceRecorder();

@@ -1,0 +1,6 @@
+import type { Services } from '@/services';
+import type { SurfaceServices } from '@/services/surfaces';
+
+/** The services whose implementation differs between iOS, Android and the browser. */
+export type SystemServices = SurfaceServices &
+  Pick<Services, 'openSqlConnection' | 'speaker' | 'cues' | 'interruptions'>;
