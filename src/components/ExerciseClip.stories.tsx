@@ -18,4 +18,6 @@ export const Mirrored: Story = { args: { mirrored: true } };
 
 export const WideBox: Story = { args: { style: { aspectRatio: 2 } } };
 
+export const TallBox: Story = { args: { style: { aspectRatio: 0.8 } } };
+
 export const VideoOff: Story = { args: { videoOn: false } };

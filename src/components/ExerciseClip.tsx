@@ -56,19 +56,21 @@ export function ExerciseClip({
         accessible
         role="img"
         aria-label={label}
-        style={[styles.layer, mirrored && styles.mirrored]}
+        style={[styles.layer, styles.stage, mirrored && styles.mirrored]}
       >
-        {videoOn && source !== undefined ? (
-          <ClipVideo
-            key={exerciseId}
-            source={source}
-            playing={playing}
-            startedAt={startedAt}
-            poster={poster}
-          />
-        ) : (
-          poster
-        )}
+        <View style={styles.square}>
+          {videoOn && source !== undefined ? (
+            <ClipVideo
+              key={exerciseId}
+              source={source}
+              playing={playing}
+              startedAt={startedAt}
+              poster={poster}
+            />
+          ) : (
+            poster
+          )}
+        </View>
       </View>
       {children}
     </View>
@@ -135,6 +137,9 @@ function useIsLoaded(player: VideoPlayer): boolean {
 const useStyles = createStyles(({ colors, radii }) => ({
   box: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.clip },
   layer: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+  // The figure is cropped at the clip's lower edge, so in a tall box that edge meets the box's.
+  stage: { alignItems: 'center', justifyContent: 'flex-end' },
+  square: { width: '100%', maxHeight: '100%', aspectRatio: 1 },
   poster: { backgroundColor: colors.clip },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

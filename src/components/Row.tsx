@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { createStyles, SurfaceContext, useFillColor, useSurface } from '@/theme';
+import { createStyles, SurfaceContext, useFillColor, useSurface, useTheme } from '@/theme';
 
 import { Checkbox } from './Checkbox';
 import { Icon, type IconName } from './Icon';
@@ -54,6 +54,7 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const fillStyle = { backgroundColor: useFillColor() };
+  const minTitleWidth = useTheme().sizes.minLabelWidth * useWindowDimensions().fontScale;
   const parentSurface = useSurface();
   const isCard = variant === 'card';
   const restingSurface = isCard ? 'card' : parentSurface;
@@ -64,7 +65,7 @@ export function Row({
       {role === 'radio' && <Radio checked={selected} />}
       {icon ? <IconTile icon={icon} variant={destructive ? 'dangerTint' : 'secondary'} /> : leading}
       <View style={styles.details}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
           <Text
             variant="bodyStrong"
             tone={destructive ? 'error' : 'default'}
@@ -158,7 +159,7 @@ const useStyles = createStyles((theme) => {
       alignItems: 'center',
       gap: spacing.sm,
     },
-    titles: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.minLabelWidth, gap: spacing.xxs },
+    titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
     actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
   };
 });

@@ -54,6 +54,7 @@ export function ScaleSlider({
           variant={isSet ? 'headline' : 'bodySmall'}
           tone={isSet ? 'default' : 'quiet'}
           align="end"
+          style={styles.lineEnd}
           tabular={isSet}
         >
           {valueText}
@@ -102,7 +103,7 @@ export function ScaleSlider({
           <Text variant="bodySmall" tone="quiet">
             {minLabel}
           </Text>
-          <Text variant="bodySmall" tone="quiet" align="end">
+          <Text variant="bodySmall" tone="quiet" align="end" style={styles.lineEnd}>
             {maxLabel}
           </Text>
         </View>
@@ -113,8 +114,9 @@ export function ScaleSlider({
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
-  header: { alignItems: 'center', minHeight: sizes.chip },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  lineEnd: { flexGrow: 1 },
+  header: { alignItems: 'center', alignContent: 'center', minHeight: sizes.chip },
   slider: { height: sizes.touchTarget },
   thumb: { width: sizes.thumb, height: sizes.thumb, borderRadius: radii.pill },
   footer: { gap: spacing.sm },

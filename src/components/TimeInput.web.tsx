@@ -10,8 +10,8 @@ export function TimeInput({ label, value, onChange, testID }: TimeInputProps) {
   const { language } = useTranslation();
   const backgroundColor = useFillColor();
   const { fontFamily = 'system-ui', fontSize } = getTextStyle('bodyStrong', language);
-  // The browser reports '' while a part of the time is cleared. The last whole time returns on blur.
-  const [isIncomplete, setIsIncomplete] = useState(false);
+  // Typing needs a synchronous value, and passes through '' while a part of the time is incomplete.
+  const [draft, setDraft] = useState<string | null>(null);
 
   return (
     <input
@@ -19,12 +19,12 @@ export function TimeInput({ label, value, onChange, testID }: TimeInputProps) {
       required
       aria-label={label}
       data-testid={testID}
-      value={isIncomplete ? '' : value}
+      value={draft ?? value}
       onChange={({ target }) => {
-        setIsIncomplete(target.value === '');
+        setDraft(target.value);
         if (target.value !== '') onChange(target.value);
       }}
-      onBlur={() => setIsIncomplete(false)}
+      onBlur={() => setDraft(null)}
       style={{
         boxSizing: 'border-box',
         minHeight: sizes.touchTarget,
