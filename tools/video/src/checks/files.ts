@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { MIN_LOOP_PSNR_DB } from './limits';
 import { FRAMES_PER_SECOND } from '../motion/timeline';
 import { decodeFrames, probeStreams } from '../output/ffmpeg';
 import { FRAME_SIZE } from '../render/renderer';
-import { MIN_LOOP_PSNR_DB } from './limits';
 
 /** Over the colour channels of two opaque RGBA frames. */
 function measurePsnr(first: Buffer, second: Buffer): number {

@@ -1,11 +1,5 @@
 import { MathUtils, type Quaternion } from 'three';
 
-import { listFractions } from '../math/scalar';
-import { SIDES } from '../math/vector';
-import type { Animation } from '../motion/animation';
-import { countSegments, listFrameProgress } from '../motion/timeline';
-import { projectPoint } from '../scene/camera';
-import { frameAnimation, type Framing, locateMovingParts, toFramePoint } from '../scene/framing';
 import { Findings } from './findings';
 import {
   ARM_RANGES,
@@ -17,6 +11,12 @@ import {
   TRUNK_RANGES,
 } from './limits';
 import { checkSide } from './side';
+import { listFractions } from '../math/scalar';
+import { SIDES } from '../math/vector';
+import type { Animation } from '../motion/animation';
+import { countSegments, listFrameProgress } from '../motion/timeline';
+import { projectPoint } from '../scene/camera';
+import { frameAnimation, type Framing, locateMovingParts, toFramePoint } from '../scene/framing';
 
 const MM_PER_CM = 10;
 const SURFACE_SAMPLE_COUNT = 15;

@@ -1,10 +1,10 @@
+import { MIN_SIDE_TRAVEL_CM } from './limits';
 import type { MoveDirection } from '../clips/types';
 import { toVector, type Vec3 } from '../math/vector';
 import { Animation } from '../motion/animation';
 import { getPeakProgress } from '../motion/timeline';
 import { projectPoint } from '../scene/camera';
 import type { Framing } from '../scene/framing';
-import { MIN_SIDE_TRAVEL_CM } from './limits';
 
 const DIRECTIONS: Record<MoveDirection, Vec3> = {
   left: [1, 0, 0],

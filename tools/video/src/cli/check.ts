@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { reportProblems } from './report';
 import { checkSizeBudget, checkVideo, measureDirectoryBytes } from '../checks/files';
 import { checkGeometry } from '../checks/geometry';
 import { MAX_POSTER_BYTES, MAX_VIDEO_BYTES } from '../checks/limits';
@@ -12,7 +13,6 @@ import { listFrameProgress } from '../motion/timeline';
 import { isRenderCurrent } from '../output/manifest';
 import { getPosterPath, getVideoPath, POSTER_DIRECTORY, VIDEO_DIRECTORY } from '../paths';
 import { Rig } from '../rig/rig';
-import { reportProblems } from './report';
 
 async function checkFiles(clip: Clip): Promise<string[]> {
   const problems = await checkVideo(getVideoPath(clip.id), listFrameProgress(clip).length);

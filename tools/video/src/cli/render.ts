@@ -16,11 +16,10 @@ import { Rig } from '../rig/rig';
 
 async function renderClip(rig: Rig, clip: Clip): Promise<void> {
   const renderer = new Renderer(new Animation(rig, clip));
-  const framesByProgress = new Map<string, Buffer>();
+  const framesByProgress = new Map<number, Buffer>();
   const getFrame = (progress: number) => {
-    const key = progress.toFixed(6);
-    const frame = framesByProgress.get(key) ?? renderer.renderFrame(progress);
-    framesByProgress.set(key, frame);
+    const frame = framesByProgress.get(progress) ?? renderer.renderFrame(progress);
+    framesByProgress.set(progress, frame);
     return frame;
   };
   await encodeVideo(listFrameProgress(clip).map(getFrame), getVideoPath(clip.id));

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { reportProblems } from './report';
 import englishContent from '../../../../src/i18n/locales/en/content.json';
 import { checkGeometry } from '../checks/geometry';
 import { selectClips } from '../clips';
@@ -9,17 +10,14 @@ import type { Clip } from '../clips/types';
 import { loadFigure } from '../figure/figure';
 import { listFractions } from '../math/scalar';
 import { Animation } from '../motion/animation';
-import { listFrameProgress } from '../motion/timeline';
+import { getPeakProgress, listFrameProgress } from '../motion/timeline';
 import { decodeFrames } from '../output/ffmpeg';
 import { type SheetEntry, writeSheet } from '../output/images';
 import { getVideoPath, OUTPUT_DIRECTORY } from '../paths';
 import { Renderer } from '../render/renderer';
 import { Rig } from '../rig/rig';
-import { reportProblems } from './report';
 
 const MAX_SHEET_SIZE = 1900;
-/** A cycle ends where it starts, so its frames stop two thirds of the way round. */
-const CYCLE_END_PROGRESS = 0.66;
 const TEXTS: Record<string, { instruction: string }> = englishContent.exercises;
 
 const { positionals, values: options } = parseArgs({
@@ -36,8 +34,8 @@ const { positionals, values: options } = parseArgs({
 const rig = new Rig(loadFigure());
 const frameCount = Number(options.frames);
 
-const listProgress = ({ path }: Clip) =>
-  listFractions(frameCount).map((t) => t * (path === 'cycle' ? CYCLE_END_PROGRESS : 1));
+const listProgress = (clip: Clip) =>
+  listFractions(frameCount).map((t) => t * getPeakProgress(clip));
 
 function readEncodedFrames(clip: Clip): Promise<Buffer[]> {
   const frames = listFrameProgress(clip);

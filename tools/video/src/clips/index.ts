@@ -1,10 +1,10 @@
-import { EXERCISES } from '../../../../src/content/exercises';
 import { BACK_RELIEF_CLIPS } from './backRelief';
 import { MOBILITY_CLIPS } from './mobility';
 import { POSTURE_CLIPS } from './posture';
 import { RELAXATION_CLIPS } from './relaxation';
 import type { Clip, ClipDefinitions } from './types';
 import { UPPER_BACK_CLIPS } from './upperBack';
+import { EXERCISES } from '../../../../src/content/exercises';
 
 const DEFINITIONS: ClipDefinitions = {
   ...MOBILITY_CLIPS,

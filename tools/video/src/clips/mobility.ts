@@ -1,11 +1,10 @@
+import type { ClipDefinitions } from './types';
 import { CROSSED_ARMS, HANGING_SEATED } from '../pose/arms';
 import type { AimedArm, TouchingArm } from '../pose/types';
-import type { ClipDefinitions } from './types';
 
 const FINGERTIPS_ON_SHOULDER: TouchingArm = {
   touch: 'shoulder',
   contact: 'fingertips',
-  heelLift: 25,
 };
 const REACHING_FORWARD: AimedArm = { upperArm: [0, -0.1, 1], palm: [-1, 0, 0] };
 const FORWARD_PALM_DOWN: AimedArm = {
@@ -19,9 +18,9 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
     camera: { azimuth: 48, shot: 'chest' },
     start: { arms: HANGING_SEATED, shoulderLift: -3 },
     move: [
-      { shoulderLift: 9, shoulderSqueeze: -1.1 },
-      { shoulderLift: 23, shoulderSqueeze: 0 },
-      { shoulderLift: 9, shoulderSqueeze: 1.1 },
+      { shoulderLift: 13, shoulderSqueeze: -1.1 },
+      { shoulderLift: 32, shoulderSqueeze: 0 },
+      { shoulderLift: 13, shoulderSqueeze: 1.1 },
     ],
     path: 'cycle',
     arrows: [{ at: 'leftShoulder', arc: [-70, 220], radius: 6, shift: [-18, 0] }],
@@ -42,22 +41,22 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
     leftSide: ['crown', 'left'],
   },
   chinToChest: {
-    camera: { azimuth: 82, elevation: 2, shot: 'head' },
+    camera: { azimuth: 96, elevation: 2, shot: 'head' },
     move: [{ headFlex: 44, headNod: 4 }],
-    arrows: [{ trace: 'forehead', shift: [6, -3] }],
+    arrows: [{ trace: 'forehead', shift: [9, -1] }],
     muscles: { neckExtensors: 'both' },
   },
   upwardGaze: {
-    camera: { azimuth: 65, shot: 'chest' },
-    start: { leftArm: { touch: 'breastbone', shift: [0, -2, 0] }, upperBackFlex: 3 },
+    camera: { azimuth: 45, shot: 'chest' },
+    start: { leftArm: { touch: 'breastbone', shift: [1, -1, 0], hand: 'flat' }, upperBackFlex: 3 },
     move: [{ upperBackFlex: -8, headFlex: -16 }],
     arrows: [{ at: 'head', arc: [-15, 25], radius: 24 }],
-    muscles: { upperBackExtensors: 'both' },
+    muscles: { chest: 'both' },
     outline: true,
   },
   chinSweep: {
     camera: { azimuth: 0, elevation: 0, shot: 'head' },
-    start: { headFlex: 35 },
+    start: { headFlex: 30 },
     move: [{ headFlex: 24, headTurn: 52 }],
     arrows: [{ at: 'chest', arc: [-90, -160], radius: 15, shift: [0, 19] }],
     muscles: { levatorScapulae: 'right' },
@@ -66,64 +65,64 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
   shoulderSeesaw: {
     camera: { azimuth: 0, shot: 'chest' },
     start: { arms: HANGING_SEATED },
-    move: [{ leftShoulderLift: 24, rightShoulderLift: -8 }],
+    move: [{ leftShoulderLift: 33, rightShoulderLift: -9 }],
     arrows: [
       { at: 'leftShoulder', angle: 90, shift: [-13, 3] },
       { at: 'rightShoulder', angle: -90, shift: [11, 9] },
     ],
     muscles: { upperTrapezius: 'left' },
+    outline: true,
     leftSide: ['leftShoulder', 'up'],
   },
   elbowCircle: {
     camera: { azimuth: 15, shot: 'chest' },
     start: {
-      arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [-0.6, 0, -1], heelLift: 5, elbow: [0.3, -1, 0] },
+      arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [-0.6, 0, -1], heelLift: 0, elbow: [0.3, -1, 0] },
     },
     move: [
       {
-        arms: {
-          ...FINGERTIPS_ON_SHOULDER,
-          fingers: [-0.1, 0, -1],
-          heelLift: 30,
-          elbow: [0, -0.3, 1],
-        },
+        arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [0, 0, -1], heelLift: 20, elbow: [0, -0.3, 1] },
+        shoulderSqueeze: -0.6,
       },
       {
         arms: {
           ...FINGERTIPS_ON_SHOULDER,
           fingers: [-1, 0, -0.7],
-          heelLift: 75,
-          elbow: [1, 0.3, 0.7],
+          heelLift: 36,
+          elbow: [1, 0, 0.7],
         },
+        shoulderSqueeze: 0,
+        shoulderLift: 6,
       },
       {
         arms: {
           ...FINGERTIPS_ON_SHOULDER,
           fingers: [-1, 0, -0.1],
-          heelLift: 25,
+          heelLift: 15,
           elbow: [1, -0.3, 0],
         },
         shoulderSqueeze: 0.6,
+        shoulderLift: 0,
       },
     ],
     path: 'cycle',
     arrows: [
-      { at: 'chest', arc: [-40, 250], radius: 7, shift: [-42, -12] },
-      { at: 'chest', arc: [220, -70], radius: 7, shift: [38, -12] },
+      { at: 'head', arc: [-30, 240], radius: 6, shift: [-33, 9] },
+      { at: 'head', arc: [210, -60], radius: 6, shift: [33, 9] },
     ],
     muscles: { deltoid: 'both' },
   },
   forwardArmRaise: {
-    camera: { azimuth: 65, shot: 'waist' },
+    camera: { azimuth: 48, shot: 'waist' },
     move: [{ arms: REACHING_FORWARD }, { arms: { upperArm: [0.12, 1, 0.42], palm: [-1, 0, 0] } }],
-    arrows: [{ at: 'chest', arc: [-15, 55], radius: 72 }],
+    arrows: [{ at: 'chest', arc: [-15, 55], radius: 58 }],
     muscles: { deltoid: 'both' },
   },
   armOpener: {
-    camera: { azimuth: 25, elevation: 18, shot: 'waist' },
-    start: { arms: { upperArm: [-0.12, -0.15, 1], palm: [-1, 0, 0], hand: 'flat' } },
+    camera: { azimuth: 28, elevation: 10, shot: 'waist' },
+    start: { arms: { upperArm: [-0.12, -0.08, 1], palm: [-1, 0, 0], hand: 'flat' } },
     move: [
-      { arms: { upperArm: [1, -0.15, 0.05], palm: [0, 0, 1], hand: 'flat' }, shoulderSqueeze: 0.5 },
+      { arms: { upperArm: [1, -0.08, 0.05], palm: [0, 0, 1], hand: 'flat' }, shoulderSqueeze: 0.5 },
     ],
     arrows: [
       { trace: 'leftHand', range: [0.4, 0.8], shift: [0, -13] },
@@ -132,7 +131,7 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
     muscles: { chest: 'both' },
   },
   trunkTurn: {
-    camera: { azimuth: 0, shot: 'thighs' },
+    camera: { azimuth: 0, shot: 'waist' },
     start: CROSSED_ARMS,
     move: [{ upperBackTurn: 30, lowerBackTurn: 14 }],
     arrows: [{ at: 'crown', arc: [-15, -175], radius: 17, flatten: 0.3, shift: [0, 10] }],
@@ -165,7 +164,7 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
     camera: { azimuth: 0, shot: 'waist' },
     start: { arms: { upperArm: [0.45, -1, 0.35], forearm: [0.1, 1, 0.15], palm: [-0.2, 0, 1] } },
     move: [
-      { leftArm: { upperArm: [1, 0.1, 0.6], forearm: [-0.25, 1, -0.1], palm: [-0.2, 0, 1] } },
+      { leftArm: { upperArm: [0.6, 0.05, 1], forearm: [-0.2, 1, -0.35], palm: [-0.2, 0, 1] } },
       {
         leftArm: {
           upperArm: [0.2, 1, 0.12],
@@ -176,7 +175,7 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
       },
     ],
     arrows: [{ at: 'leftHand', angle: 90, length: 24, shift: [-18, -6] }],
-    muscles: { flank: 'left' },
+    muscles: { flank: 'left', deltoid: 'left' },
     leftSide: ['leftElbow', 'up'],
   },
   armGlide: {
@@ -202,7 +201,7 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
       },
     ],
     arrows: [
-      { at: 'leftElbow', arc: [60, 18], radius: 46 },
+      { at: 'leftElbow', arc: [118, 160], radius: 44 },
       { at: 'head', arc: [80, 135], radius: 20 },
     ],
     muscles: { wholeArm: 'left' },

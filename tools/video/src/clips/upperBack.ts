@@ -1,6 +1,6 @@
+import type { ClipDefinitions } from './types';
 import { GOALPOST, HANGING_SEATED } from '../pose/arms';
 import type { AimedArm, PlacedArm } from '../pose/types';
-import type { ClipDefinitions } from './types';
 
 const W_SHAPE: AimedArm = {
   upperArm: [0.65, -0.8, -0.1],
@@ -158,18 +158,21 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
     muscles: { lowerTrapezius: 'both' },
   },
   bentOverFly: {
-    camera: { azimuth: 125, elevation: 16, shot: 'full' },
+    camera: { azimuth: 32, elevation: 10, shot: 'full' },
     start: {
-      hipHinge: 45,
+      hipHinge: 40,
       hipsForward: -12,
       hipsUp: -2.5,
       arms: { space: 'room', upperArm: [0.1, -1, 0.05], palm: [-1, 0, 0] },
     },
     move: [
-      { arms: { space: 'room', upperArm: [1, -0.08, 0.05], palm: [0, -1, 0] }, shoulderSqueeze: 1 },
+      { arms: { space: 'room', upperArm: [1, 0, 0.05], palm: [0, -1, 0] }, shoulderSqueeze: 1 },
     ],
-    arrows: [{ trace: 'leftHand', range: [0.3, 0.75], shift: [18, -6] }],
-    muscles: { rhomboids: 'both' },
+    arrows: [
+      { trace: 'leftHand', range: [0.45, 0.8], shift: [-13, -10] },
+      { trace: 'rightHand', range: [0.45, 0.8], shift: [13, -10] },
+    ],
+    muscles: { rhomboids: 'both', deltoid: 'both' },
   },
   wallPushUp: {
     camera: { azimuth: 100, shot: 'full' },
@@ -181,25 +184,28 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
   },
   wallSlide: {
     camera: { azimuth: 115, shot: 'thighs' },
-    wall: { side: 'front', distance: 29 },
-    start: { arms: { ...FOREARM_ON_WALL, wrist: [17, 139, 24.5] } },
+    wall: { side: 'front', distance: 29.5 },
+    start: {
+      arms: { ...FOREARM_ON_WALL, wrist: [17, 144, 25], fingers: [0, 1, -0.1] },
+      shoulderSqueeze: -0.3,
+    },
     move: [{ arms: { ...FOREARM_ON_WALL, wrist: [22, 167, 23.5], fingers: [0.1, 1, 0.05] } }],
-    arrows: [{ at: 'leftHand', angle: 90, length: 28, shift: [-45, -8] }],
+    arrows: [{ at: 'leftHand', angle: 90, length: 28, shift: [-56, -12] }],
     muscles: { serratus: 'both', lowerTrapezius: 'both' },
   },
   wallAngel: {
-    camera: { azimuth: 28, shot: 'full' },
+    camera: { azimuth: 28, shot: 'thighs' },
     wall: { side: 'behind', distance: 11 },
     start: { arms: W_SHAPE },
     move: [{ arms: { ...W_SHAPE, upperArm: [0.75, 1, -0.1], forearm: [-0.05, 1, 0] } }],
     arrows: [
-      { at: 'leftElbow', angle: 90, length: 28, shift: [-24, 4] },
-      { at: 'rightElbow', angle: 90, length: 28, shift: [24, 4] },
+      { at: 'leftElbow', angle: 90, length: 28, shift: [-30, 4] },
+      { at: 'rightElbow', angle: 90, length: 28, shift: [30, 4] },
     ],
     muscles: { deltoid: 'both' },
   },
   chestOpener: {
-    camera: { azimuth: 72, shot: 'thighs' },
+    camera: { azimuth: 84, shot: 'thighs' },
     start: { arms: CLASPED_BEHIND, shoulderSqueeze: 0.2 },
     move: [
       {
@@ -219,7 +225,7 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
     outline: true,
   },
   wallChestStretch: {
-    camera: { azimuth: -12, shot: 'thighs' },
+    camera: { azimuth: -3, shot: 'thighs' },
     wall: { side: 'left', distance: 42 },
     start: {
       leftArm: {
@@ -231,7 +237,7 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
         hand: 'flat',
       },
     },
-    move: [{ pelvisTurn: -10, upperBackTurn: -15, headTurn: -12, leftShoulderSqueeze: 1 }],
+    move: [{ pelvisTurn: -12, upperBackTurn: -17, headTurn: -12, leftShoulderSqueeze: 1 }],
     arrows: [{ at: 'belly', arc: [-130, -10], radius: 30, flatten: 0.3, shift: [0, 10] }],
     muscles: { chest: 'left' },
     leftSide: ['leftElbow', 'left'],

@@ -1,12 +1,12 @@
 import { Color, Vector3 } from 'three';
 
-import { smoothstep } from '../math/scalar';
-import { getSymmetricFalloff, listVertices } from '../math/vector';
 import { moveVertices, selectQuads } from './cage';
 import { createSubdividedPart } from './layer';
 import type { MakeHuman } from './makehuman';
 import { getVisibleSkinRegion } from './shirt';
 import type { Cage, Part } from './types';
+import { smoothstep } from '../math/scalar';
+import { getSymmetricFalloff, listVertices } from '../math/vector';
 
 /** MakeHuman shape targets and their weights. */
 const SHAPE: Readonly<Record<string, number>> = {
@@ -43,7 +43,9 @@ const SHAPE: Readonly<Record<string, number>> = {
 };
 
 const SKIN_COLOR = new Color('#E0AA86');
-const LIP_COLOR = new Color('#CF786C');
+const LIP_COLOR = new Color('#D07E70');
+const MOUTH_COLOR = new Color('#3E1514');
+const LASH_LINE_COLOR = new Color('#24150F');
 const CHEEK_COLOR = new Color('#E0987C');
 
 function addSmile(point: Vector3): Vector3 {
@@ -69,7 +71,20 @@ function readLipMask(source: MakeHuman, lip: string): number[] {
   return lengths.map((length) => smoothstep(0.2, 0.5, length / maxLength));
 }
 
-export function createSkin(source: MakeHuman, body: Cage): Part {
+const getMouthCavityWeight = ({ x, y, z }: Vector3) =>
+  smoothstep(3.6, 3.1, Math.abs(x)) *
+  smoothstep(3, 2.5, Math.abs(y - 62.4)) *
+  smoothstep(3, 4, z) *
+  smoothstep(13.6, 13.2, z + 0.16 * x * x);
+
+/** Darkens the lid along the lashes, so that a closed eye still reads as an eye. */
+function getLashLineWeight(point: Vector3, lashPoints: readonly Vector3[]): number {
+  const distance = Math.min(...lashPoints.map((lashPoint) => lashPoint.distanceTo(point)));
+  return smoothstep(0.26, 0.16, distance);
+}
+
+export function createSkin(source: MakeHuman, body: Cage, lashes: Part): Part {
+  const lashPoints = listVertices(lashes.layers[0].positions);
   const upperLip = readLipMask(source, 'upperlip');
   const lowerLip = readLipMask(source, 'lowerlip');
   // Keyed by position, because selectQuads renumbers the vertices.
@@ -82,7 +97,9 @@ export function createSkin(source: MakeHuman, body: Cage): Part {
   const getColor = (point: Vector3) =>
     SKIN_COLOR.clone()
       .lerp(CHEEK_COLOR, getSymmetricFalloff(point, [4.3, 64.4, 11], [2.5, 2.5, 2.5]))
-      .lerp(LIP_COLOR, lipWeights.get(point.toArray().join()) ?? 0);
+      .lerp(LIP_COLOR, lipWeights.get(point.toArray().join()) ?? 0)
+      .lerp(MOUTH_COLOR, getMouthCavityWeight(point))
+      .lerp(LASH_LINE_COLOR, getLashLineWeight(point, lashPoints));
   const cage = selectQuads(body, (point) => point.y > 30 || Math.abs(point.x) > 25);
   return createSubdividedPart(cage, [
     { material: 'skin', getColor, regions: [getVisibleSkinRegion] },

@@ -1,9 +1,9 @@
 import type { Vector3 } from 'three';
 
+import { BONES_PER_VERTEX, type Cage } from './types';
 import { listVertices, readVertex } from '../math/vector';
 import { createBvh, type TriangleMesh } from '../mesh/bvh';
 import { computeNormals, listNeighbours, type Quad, triangulateQuads } from '../mesh/topology';
-import { BONES_PER_VERTEX, type Cage } from './types';
 
 /** A scalar over rest-pose positions. Regions are positive inside, in centimetres from the edge. */
 export type Field = (point: Vector3) => number;

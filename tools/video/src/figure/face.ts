@@ -1,19 +1,20 @@
 import { Box3, Color, Vector3 } from 'three';
 
-import { listFractions, smoothstep } from '../math/scalar';
-import { listVertices, mirrorVector, type Side, SIDES } from '../math/vector';
-import { castRay, createBvh } from '../mesh/bvh';
-import { createGridQuads } from '../mesh/topology';
 import { bindToBone, bindToSkin, moveVertices, selectQuads } from './cage';
 import { createDensePart, createSubdividedPart } from './layer';
 import type { MakeHuman } from './makehuman';
 import type { BoneData, Cage, Part } from './types';
+import { listFractions, smoothstep } from '../math/scalar';
+import { listVertices, mirrorVector, type Side, SIDES } from '../math/vector';
+import { castRay, createBvh } from '../mesh/bvh';
+import { createGridQuads } from '../mesh/topology';
 
 const LEFT_EYE = new Vector3(2.9, 67.7, 11);
 const SCLERA_COLOR = new Color('#F7F3EE');
 const IRIS_COLOR = new Color('#6C4829');
 const IRIS_RIM_COLOR = new Color('#2C1C16');
 const LASH_COLOR = new Color('#1E130E');
+const TOOTH_COLOR = new Color('#E6DED4');
 const BROW_COLOR = new Color('#553827');
 
 function getEyeColor(distanceFromAxis: number): Color {
@@ -62,6 +63,11 @@ export function createLashes(source: MakeHuman, body: Cage): Part {
   return createSubdividedPart(moveVertices(cage, shortenLash), [
     { material: 'matte', getColor: () => LASH_COLOR },
   ]);
+}
+
+export function createTeeth(source: MakeHuman, body: Cage): Part {
+  const cage = selectQuads({ ...body, quads: source.readQuads(/upper-teeth$/) });
+  return createSubdividedPart(cage, [{ material: 'matte', getColor: () => TOOTH_COLOR }]);
 }
 
 export function createBrows(skin: Part): Part[] {

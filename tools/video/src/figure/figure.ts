@@ -5,7 +5,7 @@ import { deserialize, serialize } from 'node:v8';
 import { hashSources } from '../hash';
 import { OUTPUT_DIRECTORY } from '../paths';
 import { createBodyCage, createSkin } from './body';
-import { createBrows, createEyes, createLashes } from './face';
+import { createBrows, createEyes, createLashes, createTeeth } from './face';
 import { createHair } from './hair';
 import { MakeHuman } from './makehuman';
 import { bakeOcclusion } from './occlusion';
@@ -18,13 +18,14 @@ function buildFigure(): Figure {
   const source = new MakeHuman();
   const body = createBodyCage(source);
   const bones = source.readBones(body.positions);
-  const skin = createSkin(source, body);
+  const lashes = createLashes(source, body);
+  const skin = createSkin(source, body, lashes);
   const shirt = createShirt(body);
   const trousers = createTrousers(source, body);
   const solidDetails = [...createEyes(source, body, bones), ...createHair(skin)];
   const solidLayers = [skin, shirt, trousers, ...solidDetails].flatMap((part) => part.layers);
   bakeOcclusion(solidLayers);
-  const details = [...solidDetails, createLashes(source, body), ...createBrows(skin)];
+  const details = [...solidDetails, lashes, createTeeth(source, body), ...createBrows(skin)];
   const headEnvelope = createHeadEnvelope(
     skin,
     bones.findIndex(({ name }) => name === 'head'),

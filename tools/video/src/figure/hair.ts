@@ -1,11 +1,6 @@
 import { Color, Line3, MathUtils, Vector3 } from 'three';
 import type { MeshBVH } from 'three-mesh-bvh';
 
-import { getOrbitDirection, getPerpendicular } from '../math/rotation';
-import { listFractions, smoothstep } from '../math/scalar';
-import { listSphereDirections } from '../math/vector';
-import { createBvh } from '../mesh/bvh';
-import { createGridQuads } from '../mesh/topology';
 import { bindToSkin, selectQuads } from './cage';
 import { createDensePart } from './layer';
 import {
@@ -16,6 +11,11 @@ import {
   getSkullRadius,
 } from './scalp';
 import type { Part } from './types';
+import { getOrbitDirection, getPerpendicular } from '../math/rotation';
+import { listFractions, smoothstep } from '../math/scalar';
+import { listSphereDirections } from '../math/vector';
+import { createBvh } from '../mesh/bvh';
+import { createGridQuads } from '../mesh/topology';
 
 const HAIR_COLOR = new Color('#4C2D1D');
 const PARTING = new Line3(getOrbitDirection(24, 30), getOrbitDirection(165, 52));

@@ -1,13 +1,11 @@
 import type { Color, Vector3 } from 'three';
 
-import { listIndices } from '../math/scalar';
-import { listVertices } from '../math/vector';
-import { cutMesh } from '../mesh/cut';
-import { applyStencil, createUnitRow, packStencil, type StencilMesh } from '../mesh/stencil';
-import { subdivideQuads } from '../mesh/subdivision';
-import { triangulateQuads } from '../mesh/topology';
 import { type Field, getVertexCount } from './cage';
 import type { Cage, Layer, MaterialName, Part } from './types';
+import { listVertices } from '../math/vector';
+import { cutMesh } from '../mesh/cut';
+import { applyStencil, packStencil, type StencilMesh } from '../mesh/stencil';
+import { subdivideQuads } from '../mesh/subdivision';
 
 export interface LayerStyle {
   readonly material: MaterialName;
@@ -39,14 +37,15 @@ function createLayer(cage: Cage, fullMesh: StencilMesh, style: LayerStyle): Laye
   };
 }
 
-export function createSubdividedPart(cage: Cage, styles: readonly LayerStyle[]): Part {
-  const mesh = subdivideQuads(cage.quads, getVertexCount(cage));
+export function createSubdividedPart(
+  cage: Cage,
+  styles: readonly LayerStyle[],
+  levelCount = 1,
+): Part {
+  const mesh = subdivideQuads(cage.quads, getVertexCount(cage), levelCount);
   return { cage, layers: styles.map((style) => createLayer(cage, mesh, style)) };
 }
 
 /** For cages that are generated dense enough to draw as they are. */
-export function createDensePart(cage: Cage, style: LayerStyle): Part {
-  const rows = listIndices(getVertexCount(cage)).map(createUnitRow);
-  const mesh = { rows, triangles: triangulateQuads(cage.quads) };
-  return { cage, layers: [createLayer(cage, mesh, style)] };
-}
+export const createDensePart = (cage: Cage, style: LayerStyle) =>
+  createSubdividedPart(cage, [style], 0);

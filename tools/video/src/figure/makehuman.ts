@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
+import { type BoneData, BONES_PER_VERTEX, type Cage } from './types';
 import { listIndices } from '../math/scalar';
 import { getCentroid, readVertex } from '../math/vector';
 import type { Quad } from '../mesh/topology';
-import { type BoneData, BONES_PER_VERTEX, type Cage } from './types';
 
 /** The fields used from the base mesh, which is in three.js JSON model format 3. */
 interface ModelFile {

@@ -1,11 +1,11 @@
 import type { Vector3 } from 'three';
-import { MeshBVH } from 'three-mesh-bvh';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
+import { MeshBVH } from 'three-mesh-bvh';
 
+import type { Layer } from './types';
 import { listSphereDirections, listVertices, readVertex } from '../math/vector';
 import { castRay, toGeometry } from '../mesh/bvh';
 import { computeNormals } from '../mesh/topology';
-import type { Layer } from './types';
 
 const RAY_DIRECTIONS = listSphereDirections(64);
 const RAY_LENGTH = 6;

@@ -1,13 +1,13 @@
 import { MathUtils, SplineCurve, Vector2, Vector3 } from 'three';
 import type { MeshBVH } from 'three-mesh-bvh';
 
+import { bindToBone, selectQuads, toTriangleMesh } from './cage';
+import type { Cage, Part } from './types';
 import { getOrbitDirection } from '../math/rotation';
 import { findMinimum, listFractions, smoothstep } from '../math/scalar';
 import { toDirection } from '../math/vector';
 import { castRay, createBvh } from '../mesh/bvh';
 import { createGridQuads } from '../mesh/topology';
-import { bindToBone, selectQuads, toTriangleMesh } from './cage';
-import type { Cage, Part } from './types';
 
 /** Hair is laid out by unit directions from this point. */
 export const HEAD_CENTRE = new Vector3(0, 69.2, 3.8);

@@ -1,18 +1,18 @@
 import { Color, MathUtils, Vector3 } from 'three';
 
+import { type Field, listRings, moveVertices, selectQuads, toTriangleMesh } from './cage';
+import { bridgeHollows } from './drape';
+import { createSubdividedPart, type LayerStyle } from './layer';
+import type { Cage, Part } from './types';
 import { interpolateTable, type LookupTable, smoothstep } from '../math/scalar';
 import {
   getCentroid,
   getSymmetricFalloff,
   listSphereDirections,
-  readVertex,
   toDirection,
 } from '../math/vector';
 import { castRay, createBvh } from '../mesh/bvh';
 import { smoothRings } from '../mesh/topology';
-import { type Field, listRings, moveVertices, selectQuads, toTriangleMesh } from './cage';
-import { createSubdividedPart } from './layer';
-import type { Cage, Part } from './types';
 
 const CLOTH_COLOR = new Color('#3A6B2D');
 const TRIM_COLOR = new Color('#27501B');
@@ -66,7 +66,7 @@ const getShirtRegion: Field = (point) =>
 
 /** Skin ends a little inside each opening, so that it cannot poke through the cloth. */
 export const getVisibleSkinRegion: Field = (point) =>
-  Math.max(2 - getNecklineRegion(point), 2.2 - getCuffRegion(point));
+  Math.max(1.4 - getNecklineRegion(point), 2.2 - getCuffRegion(point));
 
 function hangFromChest(point: Vector3): Vector3 {
   const front = interpolateTable(FRONT, point.y);
@@ -99,26 +99,15 @@ function softenChest(cage: Cage): Cage {
   });
 }
 
-/** Smooths outward only, so that the cloth bridges hollows and keeps its volume. */
-function bridgeHollows(cage: Cage): Cage {
-  const rings = listRings(cage, (point) => getShirtRegion(point) > 1);
-  let result = cage;
-  for (let iteration = 0; iteration < 60; iteration++) {
-    const smoothed = result.positions.slice();
-    smoothRings(smoothed, rings, 1);
-    result = moveVertices(result, (point, normal, vertex) => {
-      const step = readVertex(smoothed, vertex).sub(point);
-      const armpitWeight = smoothstep(10, 13, Math.abs(point.x));
-      const outwardStep = Math.max(0, step.dot(normal)) * (1 - 0.85 * armpitWeight);
-      return point.addScaledVector(normal, outwardStep);
-    });
-  }
-  smoothRings(
-    result.positions,
-    listRings(cage, (point) => getVisibleSkinRegion(point) < -1),
-    3,
-  );
-  return result;
+/** Weak under the arms, where a web of cloth would hinder them. */
+const getBridgingStrength: Field = (point) =>
+  getShirtRegion(point) > 1 ? 1 - 0.85 * smoothstep(10, 13, Math.abs(point.x)) : 0;
+
+function drapeShirt(fitted: Cage): Cage {
+  const cage = bridgeHollows(softenChest(moveVertices(fitted, hangFromChest)), getBridgingStrength);
+  const coveredRings = listRings(cage, (point) => getVisibleSkinRegion(point) < -1.6);
+  smoothRings(cage.positions, coveredRings, 3);
+  return moveVertices(cage, liftOffSkin);
 }
 
 function liftOffSkin(point: Vector3, normal: Vector3): Vector3 {
@@ -140,17 +129,13 @@ const getFoldRelief: Field = (point) => {
 /** A groove where the sleeve is sewn on. */
 const getSeamRelief: Field = ({ x, y }) => {
   const distance = Math.abs(x) - 14.2 - (y - 38) * 0.13;
-  return -0.14 * Math.exp(-((distance / 0.55) ** 2)) * smoothstep(35, 38, y);
+  return -0.12 * Math.exp(-((distance / 0.45) ** 2)) * smoothstep(35, 38, y);
 };
 
 /** A loose T-shirt: a separate shell over the torso, with folds, seams and raised trims. */
 export function createShirt(body: Cage): Part {
   const fitted = selectQuads(body, (point) => getShirtRegion(point) > -4 && point.y > 5);
-  const cage = moveVertices(
-    bridgeHollows(softenChest(moveVertices(fitted, hangFromChest))),
-    liftOffSkin,
-  );
-  return createSubdividedPart(cage, [
+  const styles: LayerStyle[] = [
     {
       material: 'cloth',
       getColor: () => CLOTH_COLOR,
@@ -163,5 +148,6 @@ export function createShirt(body: Cage): Part {
       regions: [getShirtRegion, (point) => TRIM_WIDTH - getShirtRegion(point)],
       getRelief: (point) => getFoldRelief(point) + 0.1,
     },
-  ]);
+  ];
+  return createSubdividedPart(drapeShirt(fitted), styles, 2);
 }

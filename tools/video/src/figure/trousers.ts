@@ -1,12 +1,13 @@
 import { Color, type Vector3 } from 'three';
 
-import { smoothstep } from '../math/scalar';
-import { smoothRings } from '../mesh/topology';
 import { listRings, moveVertices, selectQuads } from './cage';
+import { bridgeHollows } from './drape';
 import { createSubdividedPart } from './layer';
 import type { MakeHuman } from './makehuman';
 import { HEM_HEIGHT } from './shirt';
 import type { Cage, Part } from './types';
+import { smoothstep } from '../math/scalar';
+import { smoothRings } from '../mesh/topology';
 
 const CLOTH_COLOR = new Color('#363B39');
 const SHOE_COLOR = new Color('#FAFAF7');
@@ -31,10 +32,17 @@ export function createTrousers(source: MakeHuman, body: Cage): Part {
   );
   smoothRings(
     fitted.positions,
-    listRings(fitted, ({ x }) => Math.abs(x) < 4),
-    6,
+    listRings(fitted, ({ x, y }) => Math.abs(x) < 6 && Math.abs(y) < 9),
+    30,
   );
-  return createSubdividedPart(moveVertices(fitted, addFullness), [
+  const draped = bridgeHollows(
+    fitted,
+    ({ x, y }) =>
+      smoothstep(-16, -8, y) *
+      smoothstep(HEM_HEIGHT + 2, HEM_HEIGHT - 3, y) *
+      smoothstep(14, 8, Math.abs(x)),
+  );
+  return createSubdividedPart(moveVertices(draped, addFullness), [
     {
       material: 'cloth',
       getColor: () => CLOTH_COLOR,

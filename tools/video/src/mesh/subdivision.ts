@@ -1,5 +1,6 @@
 import { combineRows, createUnitRow, type StencilMesh, type StencilRow } from './stencil';
 import { getEdgeKey, listNeighbours, type Quad, triangulateQuads } from './topology';
+import { listIndices } from '../math/scalar';
 
 const averageRows = (rows: readonly StencilRow[]) =>
   combineRows(rows.map((row) => [row, 1 / rows.length]));
@@ -47,8 +48,7 @@ function createVertexRow(vertex: number, edges: readonly Edge[]): StencilRow {
   ]);
 }
 
-/** One level of Catmull-Clark subdivision. */
-export function subdivideQuads(quads: readonly Quad[], vertexCount: number): StencilMesh {
+function subdivideOnce(quads: readonly Quad[], vertexCount: number) {
   const faceRows = quads.map(averageVertices);
   const { edges, getEdge } = indexEdges(quads, faceRows);
   const vertexRows = listNeighbours(quads, vertexCount).map((neighbours, vertex) =>
@@ -66,8 +66,23 @@ export function subdivideQuads(quads: readonly Quad[], vertexCount: number): Ste
       firstEdgeRow + getEdge(vertex, quad[(corner + 3) % 4]).index,
     ]),
   );
-  return {
-    rows: [...vertexRows, ...faceRows, ...edges.map(createEdgeRow)],
-    triangles: triangulateQuads(childQuads),
-  };
+  return { rows: [...vertexRows, ...faceRows, ...edges.map(createEdgeRow)], quads: childQuads };
+}
+
+/** Catmull-Clark subdivision. A `levelCount` of 0 leaves the cage as it is. */
+export function subdivideQuads(
+  cageQuads: readonly Quad[],
+  vertexCount: number,
+  levelCount: number,
+): StencilMesh {
+  let quads = cageQuads;
+  let rows = listIndices(vertexCount).map(createUnitRow);
+  for (let level = 0; level < levelCount; level++) {
+    const child = subdivideOnce(quads, rows.length);
+    rows = child.rows.map((row) =>
+      combineRows([...row].map(([index, weight]) => [rows[index], weight])),
+    );
+    quads = child.quads;
+  }
+  return { rows, triangles: triangulateQuads(quads) };
 }

@@ -1,5 +1,10 @@
 import { MathUtils, Vector3 } from 'three';
 
+import { type ArmState, poseArmBetweenKeys } from './armMotion';
+import { Blend } from './blend';
+import { type Keyframe, solveKeyframe } from './keyframe';
+import { Stage, TOLERATED_DEPTH } from './stage';
+import { countSegments, locateOnPath, type PathPosition } from './timeline';
 import type { Clip } from '../clips/types';
 import { findMinimum, listIndices } from '../math/scalar';
 import { mapSides, type Side, SIDES } from '../math/vector';
@@ -7,11 +12,6 @@ import { resolvePoses } from '../pose/resolve';
 import { type BodyPoint, locateBodyPoint } from '../rig/bodyPoints';
 import type { Rig } from '../rig/rig';
 import { poseGirdle } from '../rig/trunk';
-import { type ArmState, poseArmBetweenKeys } from './armMotion';
-import { Blend } from './blend';
-import { type Keyframe, solveKeyframe } from './keyframe';
-import { Stage } from './stage';
-import { countSegments, locateOnPath, type PathPosition } from './timeline';
 
 export interface PoseState {
   readonly arms: Record<Side, ArmState>;
@@ -21,7 +21,6 @@ export interface PoseState {
 const DETOUR_SAMPLES = [0.5, 0.3, 0.7, 0.12, 0.88];
 const DETOUR_ITERATIONS = 4;
 const MAX_DETOUR = 16;
-const TOLERATED_DEPTH = 0.25;
 
 /** A clip's solved keyframes. Posing it moves the rig, which all animations share. */
 export class Animation {

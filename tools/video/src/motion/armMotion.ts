@@ -1,10 +1,10 @@
 import type { Vector3 } from 'three';
 
+import type { Blend } from './blend';
+import type { ArmKey } from './keyframe';
 import type { Arm } from '../rig/arm';
 import type { ArmAngles, ArmShape } from '../rig/armJoints';
 import type { HandTransform } from '../rig/hand';
-import type { Blend } from './blend';
-import type { ArmKey } from './keyframe';
 
 export interface ArmState {
   readonly angles: ArmAngles;

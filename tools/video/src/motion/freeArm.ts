@@ -1,5 +1,6 @@
 import { Ray, Sphere, Vector3 } from 'three';
 
+import type { ArmSolution } from './touch';
 import { findMinimum, listFractions } from '../math/scalar';
 import { mirrorVector, toDirection, toVector, type Vec3 } from '../math/vector';
 import { HAND_SHAPES } from '../pose/handShapes';
@@ -8,7 +9,6 @@ import type { Arm } from '../rig/arm';
 import { type ArmShape, getDiscomfort, getForearmDirection } from '../rig/armJoints';
 import { ROOM } from '../rig/skeleton';
 import type { LimbDirections } from '../rig/twoBoneIk';
-import type { ArmSolution } from './touch';
 
 const CHEST_ORIGIN = new Vector3(0, 44.4, 2.1);
 const STRAIGHT_ELBOW_FLEX = 7;

@@ -1,8 +1,8 @@
 import type { Vector3 } from 'three';
 
+import type { Stage } from './stage';
 import type { FingerCurls } from '../pose/handShapes';
 import { type Hand, JOINTS_PER_DIGIT } from '../rig/hand';
-import type { Stage } from './stage';
 
 /** The curl range of each joint in degrees, and the radius at the end of its phalanx. */
 const THUMB_JOINTS = [

@@ -1,5 +1,8 @@
 import { Vector3 } from 'three';
 
+import { solveAimedArm, solvePlacedArm } from './freeArm';
+import type { Stage } from './stage';
+import { type ArmSolution, solveTouch } from './touch';
 import { getAngle } from '../math/rotation';
 import { smoothstep } from '../math/scalar';
 import { mapSides, type Side, SIDES } from '../math/vector';
@@ -12,9 +15,6 @@ import type { ArmJoints } from '../rig/armJoints';
 import type { HandTransform } from '../rig/hand';
 import type { Bone } from '../rig/skeleton';
 import { type GirdleAssist, poseGirdle } from '../rig/trunk';
-import { solveAimedArm, solvePlacedArm } from './freeArm';
-import type { Stage } from './stage';
-import { type ArmSolution, solveTouch } from './touch';
 
 /** A hand's transform in the rest space of the bone that it holds on to. */
 export interface Pin extends HandTransform {
@@ -79,5 +79,8 @@ export function solveKeyframe(stage: Stage, pose: FullPose): Keyframe {
   const isAssisted = Object.values(assists).some(
     (assist) => assist.girdleLift || assist.girdleSqueeze,
   );
-  return { ...pose, arms: isAssisted ? solveArmKeys(stage, pose, assists) : estimate };
+  if (!isAssisted) return { ...pose, arms: estimate };
+  // A hand may rest on a shoulder, whose shape is final only once both arms are posed.
+  solveArmKeys(stage, pose, assists);
+  return { ...pose, arms: solveArmKeys(stage, pose, assists) };
 }

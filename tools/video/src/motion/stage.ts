@@ -6,6 +6,9 @@ import type { Side } from '../math/vector';
 import type { Rig } from '../rig/rig';
 import { listProps, measurePropGap, type Prop } from '../scene/props';
 
+/** Centimetres by which skin and cloth give way under a resting hand. */
+export const TOLERATED_DEPTH = 0.25;
+
 const AXES = [new Vector3(1, 0, 0), new Vector3(0, 1, 0), new Vector3(0, 0, 1)];
 
 export interface Approach {

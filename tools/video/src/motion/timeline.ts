@@ -5,24 +5,26 @@ export const FRAMES_PER_SECOND = 30;
 
 const countFrames = (seconds: number) => Math.round(seconds * FRAMES_PER_SECOND);
 
+/** Weighting both ends gives a reversed ramp exactly the same values. */
+function listRamp(seconds: number, from: number, to: number): number[] {
+  const count = countFrames(seconds);
+  return listIndices(count).map((frame) => (from * (count - frame) + to * frame) / count);
+}
+
 export const getPeakProgress = ({ path }: Pick<Clip, 'path'>) => (path === 'cycle' ? 0.5 : 1);
 
 /**
  * The progress along the path, from 0 to 1, of each frame of one repetition. Equal values give
- * equal images. The last frame returns to the first pose, so that the loop has no seam.
+ * equal images.
  */
 export function listFrameProgress(clip: Pick<Clip, 'path' | 'tempo'>): number[] {
   const { moveSeconds, holdSeconds, returnSeconds, relaxSeconds } = clip.tempo;
   const [peak, end] = [getPeakProgress(clip), clip.path === 'cycle' ? 1 : 0];
-  const listRamp = (seconds: number, from: number) =>
-    listIndices(countFrames(seconds)).map(
-      (frame) => from + ((peak - from) * frame) / countFrames(seconds),
-    );
   return [
-    ...listRamp(moveSeconds, 0),
-    ...listIndices(countFrames(holdSeconds)).map(() => peak),
-    ...listRamp(returnSeconds, end).reverse(),
-    ...listIndices(countFrames(relaxSeconds)).map(() => end),
+    ...listRamp(moveSeconds, 0, peak),
+    ...listRamp(holdSeconds, peak, peak),
+    ...listRamp(returnSeconds, peak, end),
+    ...listRamp(relaxSeconds, end, end),
   ];
 }
 

@@ -1,5 +1,7 @@
 import { Vector3 } from 'three';
 
+import { closeFingers, findRestingOffset } from './grip';
+import { type Stage, TOLERATED_DEPTH } from './stage';
 import { getPerpendicular, rotateAbout, rotateVector } from '../math/rotation';
 import { findMinimum, listFractions } from '../math/scalar';
 import { mirrorVector, toDirection, toVector } from '../math/vector';
@@ -10,8 +12,6 @@ import type { Arm } from '../rig/arm';
 import { type ArmShape, getDiscomfort } from '../rig/armJoints';
 import type { HandTransform } from '../rig/hand';
 import { type Bone, ROOM } from '../rig/skeleton';
-import { closeFingers, findRestingOffset } from './grip';
-import type { Stage } from './stage';
 
 export interface ArmSolution {
   readonly shape: ArmShape;
@@ -125,8 +125,16 @@ export function solveTouch(stage: Stage, arm: Arm, pose: TouchingArm): ArmSoluti
     rotateVector(offset, hand.rotation).add(hand.position),
   );
   hand.position.add(findRestingOffset(stage, probes, normal));
-  const { shape } = chooseElbow(stage, arm, { hand, pole, sampleCount: 41 });
-  arm.applyShape(shape);
-  const curls = closesFingers ? closeFingers(stage, arm.hand) : HAND_SHAPES[handShape];
-  return { shape, curls, target: { anchor, position: hand.position } };
+  const restHand = (): ArmSolution => {
+    const { shape } = chooseElbow(stage, arm, { hand, pole, sampleCount: 41 });
+    arm.applyShape(shape);
+    const curls = closesFingers ? closeFingers(stage, arm.hand) : HAND_SHAPES[handShape];
+    return { shape, curls, target: { anchor, position: hand.position } };
+  };
+  const solution = restHand();
+  // Bending the wrist and the digits reshapes the palm, so the hand may have to settle again.
+  const { gap } = stage.findClosestProbe(arm.side, 'hand');
+  if (gap > -TOLERATED_DEPTH && gap < TOLERATED_DEPTH / 2) return solution;
+  hand.position.addScaledVector(normal, -gap - TOLERATED_DEPTH / 2);
+  return restHand();
 }

@@ -24,8 +24,14 @@ export const GOALPOST: AimedArm = {
 
 /** The left forearm lies over the right one. */
 export const CROSSED_ARMS: Pose = {
-  rightArm: { touch: 'oppositeShoulder' },
-  leftArm: { touch: 'oppositeShoulder', contact: 'fingertips', shift: [-3, 2, 0], heelLift: 6 },
+  rightArm: { touch: 'oppositeShoulder', elbow: [0.4, -1, 0.3] },
+  leftArm: {
+    touch: 'oppositeShoulder',
+    contact: 'fingertips',
+    shift: [0, 2, 0],
+    heelLift: 14,
+    elbow: [0, -0.7, 1],
+  },
 };
 
 /** A resting arm takes no part in the exercise, so the camera may crop it. */

@@ -21,7 +21,7 @@ export const LANDMARKS = {
   temple: { bone: 'head', point: [7, 70, 9], normal: [1, 0, 0.3], fingers: [0, 1, -0.2], elbow: [0.7, -1, 0.4] },
   cheek: { bone: 'head', point: [6.3, 64, 9], normal: [1, -0.2, 0.45], fingers: [0, 1, -0.5], elbow: [0.3, -1, 0.6] },
   eye: { bone: 'head', point: [4.7, 67.5, 13], normal: [0.45, 0, 1], fingers: [-0.15, 1, 0], elbow: [0.3, -1, 0.4] },
-  shoulder: { bone: 'shoulder01.L', point: [14, 50, 2], normal: [0.2, 1, 0], fingers: [-0.4, 0, -1], elbow: [0.4, -0.5, 1] },
+  shoulder: { bone: 'shoulder01.L', point: [17.5, 48.5, 2.5], normal: [0.3, 1, 0], fingers: [-0.4, 0, -1], elbow: [0.4, -0.5, 1] },
   oppositeShoulder: { bone: 'shoulder01.R', point: [-12, 44, 8], normal: [-0.1, 0.35, 1], fingers: [-1, 0.8, 0], elbow: [0.2, -1, 0.8] },
   oppositeShoulderTop: { bone: 'clavicle.R', point: [-11, 50, 4.5], normal: [-0.15, 0.8, 0.7], fingers: [-0.4, 0.6, -0.7], elbow: [0, -1, 0.8] },
   breastbone: { bone: 'spine01', point: [0, 42, 12], normal: [0, 0.45, 1], fingers: [-1, 0.5, 0], elbow: [0.8, -1, 0.2] },

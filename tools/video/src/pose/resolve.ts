@@ -1,4 +1,3 @@
-import { mapSides, type Side } from '../math/vector';
 import { HANGING, ON_THIGH } from './arms';
 import {
   type ArmPose,
@@ -8,6 +7,7 @@ import {
   type Pose,
   type TrunkPose,
 } from './types';
+import { mapSides, type Side } from '../math/vector';
 
 export type Stance = 'seated' | 'standing';
 

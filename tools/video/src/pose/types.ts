@@ -1,6 +1,6 @@
-import type { Vec3 } from '../math/vector';
 import type { HandShape } from './handShapes';
 import type { LandmarkName } from './landmarks';
+import type { Vec3 } from '../math/vector';
 
 /**
  * Angles are degrees and distances are centimetres. Positive values bend forward (`Flex`), tilt

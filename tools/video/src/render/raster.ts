@@ -58,13 +58,13 @@ export class Raster {
     const acy = positions[c + 1] - ay;
     const area = abx * acy - aby * acx;
     if (area === 0 || area * cullSign > 0) return;
-    const left = Math.max(0, Math.ceil(ax + Math.min(0, abx, acx)));
-    const right = Math.min(size - 1, Math.floor(ax + Math.max(0, abx, acx)));
-    const top = Math.max(0, Math.ceil(ay + Math.min(0, aby, acy)));
-    const bottom = Math.min(size - 1, Math.floor(ay + Math.max(0, aby, acy)));
+    const left = Math.max(0, Math.ceil(ax + Math.min(0, abx, acx)) | 0);
+    const right = Math.min(size - 1, Math.floor(ax + Math.max(0, abx, acx)) | 0);
+    const top = Math.max(0, Math.ceil(ay + Math.min(0, aby, acy)) | 0);
+    const bottom = Math.min(size - 1, Math.floor(ay + Math.max(0, aby, acy)) | 0);
     const inverseArea = 1 / area;
-    for (let y = top | 0; y <= bottom; y++) {
-      for (let x = left | 0; x <= right; x++) {
+    for (let y = top; y <= bottom; y++) {
+      for (let x = left; x <= right; x++) {
         const v = ((x - ax) * acy - (y - ay) * acx) * inverseArea;
         const w = ((y - ay) * abx - (x - ax) * aby) * inverseArea;
         const u = 1 - v - w;
@@ -82,16 +82,19 @@ export class Raster {
     }
   }
 
-  /** RGBA bytes at half the size, each pixel the mean of four samples. */
+  /** RGBA bytes at half the size, through a 3 x 3 tent filter. */
   downsample(): Buffer {
     const { size, pixels } = this;
     const result = new Int32Array((size * size) / 4);
     let target = 0;
     for (let row = 0; row < size; row += 2) {
-      for (let source = row * size; source < (row + 1) * size; source += 2) {
-        const upper = averagePixels(pixels[source], pixels[source + 1]);
-        const lower = averagePixels(pixels[source + size], pixels[source + size + 1]);
-        result[target++] = averagePixels(upper, lower);
+      const upStep = row === 0 ? 0 : size;
+      let left = pixels[row * size];
+      for (let i = row * size; i < (row + 1) * size; i += 2) {
+        const middle = filterPixels(pixels[i - upStep], pixels[i], pixels[i + size]);
+        const right = filterPixels(pixels[i + 1 - upStep], pixels[i + 1], pixels[i + 1 + size]);
+        result[target++] = filterPixels(left, middle, right);
+        left = right;
       }
     }
     return Buffer.from(result.buffer);
@@ -101,4 +104,8 @@ export class Raster {
 /** Averages all four channels at once; the mask stops bits from crossing between them. */
 function averagePixels(a: number, b: number): number {
   return ((a & b) + (((a ^ b) >>> 1) & 0x7f7f7f7f)) | 0;
+}
+
+function filterPixels(before: number, centre: number, after: number): number {
+  return averagePixels(averagePixels(before, after), centre);
 }

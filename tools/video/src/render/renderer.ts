@@ -1,15 +1,5 @@
 import { Box2, Vector2, Vector3 } from 'three';
 
-import { getOrbitDirection } from '../math/rotation';
-import { listFractions } from '../math/scalar';
-import type { Animation } from '../motion/animation';
-import { getEmphasis } from '../motion/timeline';
-import { Deformer } from '../rig/deformer';
-import { createPalette } from '../rig/skinning';
-import { getArrowGrowth } from '../scene/arrows';
-import { getPerspectiveScale, projectPoint } from '../scene/camera';
-import { frameAnimation, type Framing, toFramePoint } from '../scene/framing';
-import { createMuscleMask } from '../scene/muscles';
 import { Raster, type ScreenMesh } from './raster';
 import { MATERIALS, shadeSurface } from './shading';
 import { ShadowMap } from './shadow';
@@ -21,6 +11,16 @@ import {
   type Surface,
   transformPoints,
 } from './surfaces';
+import { getOrbitDirection } from '../math/rotation';
+import { listFractions } from '../math/scalar';
+import type { Animation } from '../motion/animation';
+import { getEmphasis } from '../motion/timeline';
+import { Deformer } from '../rig/deformer';
+import { createPalette } from '../rig/skinning';
+import { getArrowGrowth } from '../scene/arrows';
+import { getPerspectiveScale, projectPoint } from '../scene/camera';
+import { frameAnimation, type Framing, toFramePoint } from '../scene/framing';
+import { createMuscleMask } from '../scene/muscles';
 
 export const FRAME_SIZE = 720;
 

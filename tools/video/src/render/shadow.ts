@@ -1,9 +1,9 @@
 import { Matrix4, Vector3 } from 'three';
 
-import { getOrbitDirection } from '../math/rotation';
-import type { Framing } from '../scene/framing';
 import { Raster } from './raster';
 import { type Surface, transformPoints } from './surfaces';
+import { getOrbitDirection } from '../math/rotation';
+import type { Framing } from '../scene/framing';
 
 /** In view space, so that every clip is lit alike. */
 export const KEY_LIGHT = getOrbitDirection(28, 32);

@@ -54,7 +54,9 @@ export function createPropSurface(
   { centre, size, radius, color, material = 'chair' }: Prop,
   viewMatrix: Matrix4,
 ): Surface {
-  const segmentCounts = size.map((length) => Math.max(6, Math.round(length / 1.6)));
+  const segmentCounts = size.map((length) =>
+    Math.max(6, Math.round(length / (material === 'wall' ? 1.6 : 1))),
+  );
   const geometry = new BoxGeometry(...size, ...segmentCounts)
     .deleteAttribute('normal')
     .deleteAttribute('uv');

@@ -1,5 +1,9 @@
 import type { Vector3 } from 'three';
 
+import { type ArmJoints, type ArmShape, mapShape, toJoints, toShape } from './armJoints';
+import { Hand, type HandTransform } from './hand';
+import type { Bone, Skeleton } from './skeleton';
+import { type LimbDirections, solveTwoBones } from './twoBoneIk';
 import {
   alignAxes,
   createAxisRotation,
@@ -8,10 +12,6 @@ import {
   rotateVector,
 } from '../math/rotation';
 import { mirrorVector, type Side } from '../math/vector';
-import { type ArmJoints, type ArmShape, mapShape, toJoints, toShape } from './armJoints';
-import { Hand, type HandTransform } from './hand';
-import type { Bone, Skeleton } from './skeleton';
-import { type LimbDirections, solveTwoBones } from './twoBoneIk';
 
 /** One arm of a skeleton. Its methods take and return shapes in world space. */
 export class Arm {

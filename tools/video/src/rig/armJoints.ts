@@ -1,5 +1,6 @@
 import { Vector3 } from 'three';
 
+import type { LimbDirections } from './twoBoneIk';
 import {
   createAxisRotation,
   createSwing,
@@ -10,7 +11,6 @@ import {
   rotateVector,
 } from '../math/rotation';
 import { toDirection } from '../math/vector';
-import type { LimbDirections } from './twoBoneIk';
 
 /** An arm as unit directions. The elbow is never fully straight. */
 export interface ArmShape extends LimbDirections {

@@ -1,7 +1,7 @@
 import type { Vector3 } from 'three';
 
-import { toVector, type Vec3 } from '../math/vector';
 import type { Skeleton } from './skeleton';
+import { toVector, type Vec3 } from '../math/vector';
 
 /** Points that arrows and the side check refer to: a bone and a rest-pose position. */
 const BODY_POINTS = {

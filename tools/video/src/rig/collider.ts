@@ -1,13 +1,13 @@
 import { Box3, Triangle, Vector3 } from 'three';
 import type { MeshBVH } from 'three-mesh-bvh';
 
+import { Deformer } from './deformer';
+import type { BonePalette } from './skinning';
 import { toTriangleMesh } from '../figure/cage';
 import type { Cage } from '../figure/types';
 import { readVertex } from '../math/vector';
 import { createBvh } from '../mesh/bvh';
 import type { TrunkPose } from '../pose/types';
-import { Deformer } from './deformer';
-import type { BonePalette } from './skinning';
 
 /** Gaps are measured up to this many centimetres, which keeps distant queries cheap. */
 export const MAX_GAP = 5;

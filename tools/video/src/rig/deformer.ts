@@ -1,13 +1,13 @@
 import { Vector3 } from 'three';
 
+import { type BonePalette, skinLinear, skinPoints } from './skinning';
+import { getShoulderSqueeze } from './trunk';
 import { listRings, packPoints } from '../figure/cage';
 import type { Cage } from '../figure/types';
 import { smoothstep } from '../math/scalar';
 import { getSideSign, getSymmetricFalloff, listVertices, type Side, SIDES } from '../math/vector';
 import { smoothRings } from '../mesh/topology';
 import type { TrunkPose } from '../pose/types';
-import { type BonePalette, skinLinear, skinPoints } from './skinning';
-import { getShoulderSqueeze } from './trunk';
 
 /** A change of shape that bones cannot make, applied in the rest pose. */
 interface Morph {

@@ -1,9 +1,9 @@
 import { Quaternion, type Vector3 } from 'three';
 
+import type { Bone, Skeleton } from './skeleton';
 import { alignAxes, createAxisRotation, createSwing, getPerpendicular } from '../math/rotation';
 import { getSideSign, type Side } from '../math/vector';
 import type { FingerCurls } from '../pose/handShapes';
-import type { Bone, Skeleton } from './skeleton';
 
 export const JOINTS_PER_DIGIT = 3;
 
@@ -53,7 +53,7 @@ export class Hand {
         direction.projectOnPlane(this.restPalm).normalize(),
         this.restFingers,
       );
-      bone.localRotation.premultiply(new Quaternion().slerp(closing, index === 0 ? 0.35 : 0.65));
+      bone.localRotation.premultiply(new Quaternion().slerp(closing, index === 0 ? 0.45 : 0.85));
     }
     bone.updateTransforms();
   }

@@ -1,11 +1,11 @@
 import { type Quaternion, Vector3 } from 'three';
 
+import type { Skeleton } from './skeleton';
+import { MAX_EXTENSION, solveTwoBones } from './twoBoneIk';
 import { alignAxes, createRotation, getPerpendicular, rotateAbout } from '../math/rotation';
 import { getSideSign, mapSides, mirrorVector, type Side, SIDES } from '../math/vector';
 import type { BodyPose, Stance } from '../pose/resolve';
 import type { FootPose } from '../pose/types';
-import type { Skeleton } from './skeleton';
-import { MAX_EXTENSION, solveTwoBones } from './twoBoneIk';
 
 const REST_HIP_CENTRE = new Vector3(0, 1.9, 1.6);
 const HIP_HEIGHT = { seated: 52.5, standing: 84 };

@@ -1,10 +1,5 @@
 import type { Vector3 } from 'three';
 
-import { selectQuads } from '../figure/cage';
-import type { Cage, Figure } from '../figure/types';
-import { getSideSign, listVertices, mapSides, type Side } from '../math/vector';
-import type { BodyPose, Stance } from '../pose/resolve';
-import { NEUTRAL_TRUNK } from '../pose/types';
 import { Arm } from './arm';
 import { Collider } from './collider';
 import { poseLowerBody } from './legs';
@@ -12,6 +7,11 @@ import { selectProbes } from './probes';
 import { Skeleton } from './skeleton';
 import { createPalette, skinPoints } from './skinning';
 import { poseFace, poseSpine } from './trunk';
+import { selectQuads } from '../figure/cage';
+import type { Cage, Figure } from '../figure/types';
+import { getSideSign, listVertices, mapSides, type Side } from '../math/vector';
+import type { BodyPose, Stance } from '../pose/resolve';
+import { NEUTRAL_TRUNK } from '../pose/types';
 
 function createColliders({ skin, shirt, trousers, headEnvelope }: Figure): Collider[] {
   const neck = selectQuads(

@@ -1,7 +1,7 @@
 import { Quaternion, Vector3 } from 'three';
 
-import { type Side, toVector } from '../math/vector';
 import type { BoneData } from '../figure/types';
+import { type Side, toVector } from '../math/vector';
 
 /** Bone axes coincide with the world's in the rest pose. */
 export class Bone {

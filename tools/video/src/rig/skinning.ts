@@ -1,7 +1,7 @@
 import { Matrix4, Quaternion, Vector3 } from 'three';
 
-import { BONES_PER_VERTEX, type Cage } from '../figure/types';
 import type { Skeleton } from './skeleton';
+import { BONES_PER_VERTEX, type Cage } from '../figure/types';
 
 /** Each bone's rest-to-world transform, flattened for the skinning loops. */
 export interface BonePalette {

@@ -1,7 +1,7 @@
+import type { Skeleton } from './skeleton';
 import { createRotation } from '../math/rotation';
 import { getSideSign, type Side, SIDES } from '../math/vector';
 import type { TrunkPose } from '../pose/types';
-import type { Skeleton } from './skeleton';
 
 /** Each joint's share of a neck movement. `tuck` is in degrees: it flattens the neck's curve. */
 const NECK_JOINTS = [

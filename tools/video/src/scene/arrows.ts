@@ -1,10 +1,10 @@
 import { MathUtils, type Matrix4, SplineCurve, Vector2 } from 'three';
 
+import { projectPoint } from './camera';
+import type { Arrow, Clip } from '../clips/types';
 import { listFractions, smoothstep } from '../math/scalar';
 import type { Animation } from '../motion/animation';
 import { getEmphasis, getPeakProgress } from '../motion/timeline';
-import type { Arrow, Clip } from '../clips/types';
-import { projectPoint } from './camera';
 
 const SAMPLES = listFractions(25);
 const DEFAULT_LENGTH = 12;

@@ -1,13 +1,13 @@
 import { Box2, type Matrix4, Vector2, type Vector3 } from 'three';
 
+import { type ArrowPath, layOutArrows } from './arrows';
+import { createViewMatrix, projectPoint, type Shot } from './camera';
+import { listPropCorners, listSeatProps } from './props';
 import { listFractions } from '../math/scalar';
 import { SIDES } from '../math/vector';
 import type { Animation } from '../motion/animation';
 import { isResting } from '../pose/arms';
 import { selectProbes } from '../rig/probes';
-import { type ArrowPath, layOutArrows } from './arrows';
-import { createViewMatrix, projectPoint, type Shot } from './camera';
-import { listPropCorners, listSeatProps } from './props';
 
 /** The rest-pose height down to which each shot shows the body. */
 const SHOT_BOTTOM: Record<Shot, number> = {

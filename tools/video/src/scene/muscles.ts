@@ -31,7 +31,7 @@ const MUSCLES = {
   rearShoulder: { from: [12, 44, -4.5], to: [21, 41, -1.5], radii: [5, 4.6] },
   chest: { from: [4.5, 42, 11.5], to: [13.5, 43.5, 6.8], radii: [4.4, 3.6] },
   serratus: { from: [12.5, 37, 0], to: [12.8, 28, 6], radii: [4.6, 4.6] },
-  ribs: { from: [6, 29, 13], to: [13, 27, 5], radii: [5, 6] },
+  ribs: { from: [2, 28, 14], to: [13, 22, 6], radii: [5.5, 8.5] },
   flank: { from: [12.5, 33, 6], to: [14, 13, 6], radii: [5.4, 6] },
   obliques: { from: [11.5, 27, 9], to: [8.5, 14, 11.5], radii: [4.8, 4.8] },
   abdomen: { from: [0, 26, 14], to: [0, 15, 13.5], radii: [9, 10] },

@@ -22,7 +22,7 @@ export interface Prop {
 const SEAT_HEIGHT = 44.5;
 const SHELL_COLOR = '#FFFFFF';
 const WOOD_COLOR = '#DDBE92';
-const WALL_FINISH = { radius: 0.5, color: '#B7D0A6', material: 'wall' } as const;
+const WALL_FINISH = { radius: 0.5, color: '#ADC5A0', material: 'wall' } as const;
 const WALL = { height: 260, width: 120, thickness: 7 };
 
 function createPosts(z: number, height: number): Prop[] {
