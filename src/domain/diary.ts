@@ -55,3 +55,19 @@ export function createComfortEntry(stamp: DiaryStamp, comfort: number): DiaryEnt
     note: '',
   };
 }
+
+/** The US National Heart, Lung, and Blood Institute's thresholds for a hypertensive crisis. */
+const HIGH_PRESSURE = { systolic: 180, diastolic: 120 } as const;
+
+type Pressure = Pick<DiaryValues, 'systolic' | 'diastolic'>;
+
+export function isHighPressure({ systolic, diastolic }: Pressure): boolean {
+  if (systolic === null || diastolic === null) return false;
+  return systolic >= HIGH_PRESSURE.systolic || diastolic >= HIGH_PRESSURE.diastolic;
+}
+
+/** The notice says to measure again, which makes no sense for an edit that keeps an old reading. */
+export function needsPressureNotice(saved: Pressure, previous: Pressure): boolean {
+  const isChanged = saved.systolic !== previous.systolic || saved.diastolic !== previous.diastolic;
+  return isChanged && isHighPressure(saved);
+}

@@ -72,3 +72,16 @@ export const diaryFormSchema = z
   .superRefine(checkPressure) satisfies z.ZodType<DiaryValues>;
 
 export type DiaryFormInput = z.input<typeof diaryFormSchema>;
+
+export function toDiaryFormInput(values: DiaryValues): DiaryFormInput {
+  const { comfort, stiffness, headache, systolic, diastolic, pulse, note } = values;
+  return {
+    comfort,
+    stiffness,
+    headache,
+    systolic: String(systolic ?? ''),
+    diastolic: String(diastolic ?? ''),
+    pulse: String(pulse ?? ''),
+    note,
+  };
+}

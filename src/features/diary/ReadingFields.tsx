@@ -1,0 +1,74 @@
+import { Controller, useFormState } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import { FieldError } from '@/components/FieldError';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { getWebProps } from '@/components/webProps';
+import { DIARY_LIMITS } from '@/domain/diary';
+import { READING_NAMES, type DiaryIssue, type ReadingName } from '@/domain/diarySchema';
+import { useTranslation } from '@/i18n';
+import { createStyles } from '@/theme';
+
+import type { EntryFieldProps } from './useEntryForm';
+
+/** At 100% text. Fields that would be narrower wrap onto separate lines. */
+const MIN_FIELD_WIDTH = 88;
+
+/** The fields are too narrow for a message each, so the messages go below the row. */
+export function ReadingFields({ control }: EntryFieldProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+
+  function getErrorMessage(name: ReadingName): string | undefined {
+    const issue = errors[name]?.message as DiaryIssue | undefined;
+    return issue && t(`diary.issue.${issue}`, { name: t(`diary.${name}`), ...DIARY_LIMITS[name] });
+  }
+
+  return (
+    <View style={styles.section}>
+      <Text variant="bodySmall" tone="quiet">
+        {t('diary.readingsHint')}
+      </Text>
+      <View style={styles.fields}>
+        {READING_NAMES.map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            // Correcting one pressure number can clear the error of the other.
+            rules={{ deps: [...READING_NAMES] }}
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t(`diary.${name}`)}
+                value={field.value}
+                inputMode="numeric"
+                autoComplete="off"
+                invalid={fieldState.invalid}
+                accessibilityHint={getErrorMessage(name)}
+                {...getWebProps({
+                  'aria-describedby': fieldState.invalid ? `${name}-error` : undefined,
+                })}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                style={[styles.field, { flexBasis }]}
+              />
+            )}
+          />
+        ))}
+      </View>
+      {READING_NAMES.map((name) => (
+        <FieldError key={name} id={`${name}-error`} message={getErrorMessage(name)} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  section: { gap: spacing.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flexGrow: 1 },
+}));

@@ -1,0 +1,47 @@
+import { useController } from 'react-hook-form';
+
+import { ScaleSlider } from '@/components/ScaleSlider';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useTranslation } from '@/i18n';
+
+import type { EntryFieldProps } from './useEntryForm';
+
+export function SymptomFields({ control }: EntryFieldProps) {
+  const { t } = useTranslation();
+  const { field: comfort } = useController({ control, name: 'comfort' });
+  const { field: stiffness } = useController({ control, name: 'stiffness' });
+  const { field: headache } = useController({ control, name: 'headache' });
+  return (
+    <>
+      <ScaleSlider
+        label={t('diary.comfort')}
+        value={comfort.value}
+        minLabel={t('common.comfortLow')}
+        maxLabel={t('common.comfortHigh')}
+        onChange={comfort.onChange}
+      />
+      <ScaleSlider
+        label={t('diary.stiffness')}
+        value={stiffness.value}
+        minLabel={t('diary.stiffnessLow')}
+        maxLabel={t('diary.stiffnessHigh')}
+        onChange={stiffness.onChange}
+      />
+      <SectionTitle
+        title={t('diary.headache')}
+        trailing={
+          <SegmentedControl
+            label={t('diary.headache')}
+            options={[
+              { value: false, label: t('common.no') },
+              { value: true, label: t('common.yes') },
+            ]}
+            value={headache.value}
+            onChange={headache.onChange}
+          />
+        }
+      />
+    </>
+  );
+}

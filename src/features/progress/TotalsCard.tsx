@@ -1,0 +1,50 @@
+import { secondsInMinute } from 'date-fns/constants';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { StatTile } from '@/components/StatTile';
+import { useTranslation } from '@/i18n';
+import { useStreaks } from '@/state/useStreaks';
+import type { HistoryTotals } from '@/storage/history';
+import { createStyles } from '@/theme';
+
+/** The figures wrap in pairs, so that a narrow screen shows two even rows. */
+export function TotalsCard({ totals }: { totals: HistoryTotals }) {
+  const styles = useStyles();
+  const { t, format } = useTranslation();
+  const { current, best } = useStreaks();
+  const minutes = Math.round(totals.secondsDone / secondsInMinute);
+  return (
+    <Card variant="hero" style={styles.row}>
+      <View style={[styles.row, styles.pair]}>
+        <StatTile
+          testID="progress-sessions"
+          value={format.number(totals.sessionCount)}
+          label={t('progress.sessions')}
+        />
+        <StatTile
+          testID="progress-minutes"
+          value={format.number(minutes)}
+          label={t('progress.minutes')}
+        />
+      </View>
+      <View style={[styles.row, styles.pair]}>
+        <StatTile
+          testID="progress-streak"
+          value={format.number(current)}
+          label={t('progress.streak')}
+        />
+        <StatTile
+          testID="progress-best-streak"
+          value={format.number(best)}
+          label={t('progress.bestStreak')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  pair: { flexGrow: 1, maxWidth: '100%' },
+}));
