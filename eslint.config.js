@@ -10,7 +10,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'build', 'ios', 'android', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    settings: {
+      'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`],
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+    },
     rules: {
       'import/order': [
         'error',

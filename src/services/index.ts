@@ -2,16 +2,19 @@ import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Cues } from './cues';
 import type { Device } from './device';
+import type { Files } from './files';
 import type { Flags } from './flags';
 import type { Interruptions } from './interruptions';
 import type { Reminders } from './reminders';
 import type { Speaker } from './speaker';
 import type { SqlConnection } from './sql';
+import type { SurfaceServices } from './surfaces';
 
 /** What an entry point hands to the app. An optional service is absent where a platform lacks it. */
-export interface Services {
+export interface Services extends SurfaceServices {
   readonly clock: Clock;
   readonly device: Device;
+  readonly files: Files;
   readonly flags: Flags;
   readonly openSqlConnection: () => Promise<SqlConnection>;
   readonly speaker: Speaker;

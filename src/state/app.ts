@@ -9,9 +9,11 @@ import { openDatabase } from './database';
 import { loadDisclaimer } from './disclaimer';
 import { loadEntitlement, verifyEntitlementIfDue } from './entitlement';
 import { applyInterfaceLanguage } from './language';
+import { startReminderSync } from './reminders';
 import { endResumableSessionIfExpired, loadResumableSession } from './session/recovery';
 import { sendPlayerCommand, useSessionStore } from './session/store';
 import { loadSettings, useSettings } from './settings';
+import { startSystemSurfaces } from './surfaces';
 import { refreshTime, useTimeStore } from './time';
 import { loadUserData } from './userData';
 import { refreshVoiceList } from './voice/coachVoice';
@@ -48,6 +50,8 @@ function startBackgroundWork(): void {
   useTimeStore.subscribe(handleTimeChange);
   refreshVoiceList();
   void verifyEntitlementIfDue();
+  startReminderSync();
+  startSystemSurfaces();
 }
 
 function classifyLoadError(error: unknown): LoadFailure {

@@ -11,9 +11,14 @@ export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 let storedSettings = DEFAULT_SETTINGS;
 let pendingWriteCount = 0;
 
+/** `settings` must be what the database holds. */
+export function setStoredSettings(settings: Settings): void {
+  storedSettings = settings;
+  useSettings.setState(settings, true);
+}
+
 export async function loadSettings(): Promise<void> {
-  storedSettings = await getDatabase().read(selectSettings);
-  useSettings.setState(storedSettings, true);
+  setStoredSettings(await getDatabase().read(selectSettings));
 }
 
 /** Applies `changes` at once. If the write fails, reverts them and tells the user. */

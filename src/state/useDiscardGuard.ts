@@ -1,8 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import type { NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
 import { useTranslation } from '@/i18n';
+
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Asks before any navigation discards a form. Spread `sheetProps` on a ConfirmSheet. */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
@@ -11,9 +13,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+  useLeaveGuard(hasUnsavedChanges, (action) => {
+    if (isLeavingAllowed.current) navigation.dispatch(action);
+    else setBlockedAction(action);
   });
 
   return {

@@ -7,6 +7,7 @@ import { createSqlConnection } from './sqlConnection';
 export async function createFakeServices(overrides = {}) {
   const connection = await createSqlConnection();
   const flagValues = new Map<string, string>();
+  const foregroundListeners = new Set<() => void>();
   const services = {
     connection,
     openSqlConnection: async () => connection,
@@ -18,12 +19,10 @@ export async function createFakeServices(overrides = {}) {
     },
     device: {
       locale: { localeTags: ['en-GB'], firstWeekday: 1, uses24HourClock: true },
-      emitForeground: () => {},
+      emitForeground: () => foregroundListeners.forEach((listener) => listener()),
       getLocale: () => services.device.locale,
       createUuid: () => randomUUID(),
-      addForegroundListener(listener) {
-        services.device.emitForeground = listener;
-      },
+      addForegroundListener: (listener) => foregroundListeners.add(listener),
     },
     flags: {
       getItem: async (key) => flagValues.get(key) ?? null,

@@ -1,5 +1,4 @@
 import { router, useFocusEffect } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -14,6 +13,7 @@ import { useTranslation, type MessageKey } from '@/i18n';
 import { submitFeedback } from '@/state/feedback';
 import { goToToday } from '@/state/navigation';
 import { useAsyncAction } from '@/state/useAsyncAction';
+import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useUserData } from '@/state/userData';
 
 import { RatingPicker } from './RatingPicker';
@@ -42,7 +42,7 @@ export function FeedbackForm({ log }: { log: SessionLog }) {
   const unsavedRating = log.feedback === null ? rating : null;
 
   // Going back saves the answers too.
-  usePreventRemove(!isSubmitted && (rating !== null || comfort !== null), () => submission.run());
+  useLeaveGuard(!isSubmitted && (rating !== null || comfort !== null), () => submission.run());
   useFocusEffect(
     useCallback(() => {
       if (!isSubmitted) return;

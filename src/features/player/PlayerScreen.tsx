@@ -1,5 +1,4 @@
 import { router, useFocusEffect } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { getColumnStyle, Screen } from '@/components/Screen';
 import { useTranslation } from '@/i18n';
 import { useLeaveForToday } from '@/state/navigation';
 import { isSessionOpen, sendPlayerCommand, useSessionStore } from '@/state/session/store';
+import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { createStyles } from '@/theme';
 
 import { ExerciseText } from './ExerciseText';
@@ -52,7 +52,7 @@ function SessionView() {
     sendPlayerCommand('pause');
     setSheetName(name);
   };
-  usePreventRemove(isOpen, () => openSheet('stop'));
+  useLeaveGuard(isOpen, () => openSheet('stop'));
   useKeepScreenOn();
 
   if (retrySave) {

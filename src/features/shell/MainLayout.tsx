@@ -2,10 +2,12 @@ import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { isSessionOpen, useSessionStore } from '@/state/session/store';
+import { useReminderTaps } from '@/state/useReminderTaps';
 
 import { useStackOptions } from './useStackOptions';
 
 export function MainLayout() {
+  useReminderTaps();
   return (
     <>
       <Stack screenOptions={useStackOptions()} />

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
+import { HeroCard } from '@/components/HeroCard';
+import { HeroHeading } from '@/components/HeroHeading';
 import { SectionTitle } from '@/components/SectionTitle';
 import { getProgram, RECOMMENDED_PROGRAM_ID } from '@/content/programs';
 import { useTranslation } from '@/i18n';
 import { activateProgram } from '@/state/navigation';
 import { useAsyncAction } from '@/state/useAsyncAction';
-
-import { HeroCard } from './HeroCard';
-import { HeroHeading } from './HeroHeading';
 
 export function ChooseProgramCard() {
   const { t, format } = useTranslation();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ExercisePoster } from '@/components/ExercisePoster';
+import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/IconTile';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
 import { Row } from '@/components/Row';
@@ -13,8 +14,6 @@ import type { Program } from '@/domain/program';
 import { useTranslation } from '@/i18n';
 import { activateProgram } from '@/state/navigation';
 import { useAsyncAction } from '@/state/useAsyncAction';
-
-import { HeroCard } from './HeroCard';
 
 /** Congratulates the user on a finished program, and offers the next one or a repeat. */
 export function ProgramComplete({ program }: { program: Program<ProgramTextKey> }) {

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
+import { HeroCard } from '@/components/HeroCard';
+import { HeroHeading } from '@/components/HeroHeading';
 import { getExercise } from '@/content/exercises';
 import type { Checkpoint } from '@/domain/checkpoint';
 import { getStep } from '@/domain/player/selectors';
@@ -9,9 +11,6 @@ import { openTodayWorkout } from '@/state/navigation';
 import { getSessionTitle } from '@/state/session/labels';
 import { endResumableSession } from '@/state/session/recovery';
 import { useAsyncAction } from '@/state/useAsyncAction';
-
-import { HeroCard } from './HeroCard';
-import { HeroHeading } from './HeroHeading';
 
 async function endAndOpenFeedback(): Promise<void> {
   const logId = await endResumableSession();

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
+import { HeroCard } from '@/components/HeroCard';
+import { HeroHeading } from '@/components/HeroHeading';
 import type { IconName } from '@/components/Icon';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
 import { Touchable } from '@/components/Touchable';
@@ -12,9 +14,6 @@ import { useProStatus } from '@/state/entitlement';
 import { openTodayWorkout } from '@/state/navigation';
 import { usePlan } from '@/state/plans';
 import { getPlanSummary } from '@/state/session/labels';
-
-import { HeroCard } from './HeroCard';
-import { HeroHeading } from './HeroHeading';
 
 const STATUS_ICONS: Partial<Record<ProgramWorkout['status'], IconName>> = {
   done: 'check',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
+import { Card } from './Card';
 import { useTheme } from '@/theme';
 
 export function HeroCard({ children }: { children: ReactNode }) {

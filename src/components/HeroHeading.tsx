@@ -1,9 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { ExercisePoster } from '@/components/ExercisePoster';
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
+import { ExercisePoster } from './ExercisePoster';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 import { createStyles, useTheme } from '@/theme';
 
 /** Widths in points at 100% text. Below them the poster shrinks, then gives way to the text. */
