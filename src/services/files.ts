@@ -8,6 +8,8 @@ export interface TextFile {
 export interface PickedFile {
   readonly sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Frees the app's copy. The user's file is not changed. */
+  release(): void;
 }
 
 export interface Files {

@@ -1,0 +1,1 @@
+export { InterfaceLanguageScreen as default } from '@/features/settings/pages/InterfaceLanguageScreen';

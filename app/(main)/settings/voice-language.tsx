@@ -1,0 +1,1 @@
+export { VoiceLanguageScreen as default } from '@/features/settings/pages/VoiceLanguageScreen';

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { countRecords, type RecordCounts } from '@/domain/backup';
+import { toLocalDate } from '@/domain/localDate';
+import { useTranslation, type MessageKey } from '@/i18n';
+import { restoreBackup, type RestorePreview } from '@/state/backup';
+import { getZonedTime } from '@/state/time';
+import { showToast } from '@/state/toast';
+import { useAsyncAction } from '@/state/useAsyncAction';
+import { createStyles } from '@/theme';
+
+import { getOverwriteErrorKey } from './errorMessages';
+
+export function RestoreSheet({
+  backup,
+  deviceCounts,
+  onClose,
+}: RestorePreview & { onClose: () => void }) {
+  const styles = useStyles();
+  const { t, format } = useTranslation();
+  const [errorKey, setErrorKey] = useState<MessageKey | null>(null);
+  const restoration = useAsyncAction(
+    async () => {
+      await restoreBackup(backup);
+      onClose();
+      showToast('success', 'data.restored');
+    },
+    (error) => setErrorKey(getOverwriteErrorKey(error, 'common.saveFailed')),
+  );
+  const date = format.date(toLocalDate(getZonedTime(backup.createdAt)), 'dayMonthYear');
+
+  // A running restore cannot be cancelled, and its failure is shown in this sheet.
+  const closeUnlessPending = () => {
+    if (!restoration.isPending) onClose();
+  };
+
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={t('data.restoreTitle')}
+      message={t('data.restoreBody', { date })}
+      confirmLabel={t('data.restoreConfirm')}
+      loading={restoration.isPending}
+      onConfirm={() => restoration.run()}
+      onCancel={closeUnlessPending}
+    >
+      {errorKey && <Notice variant="error" message={t(errorKey)} />}
+      <View style={styles.comparison}>
+        <CountCard title={t('data.onDevice')} counts={deviceCounts} variant="plain" />
+        <CountCard title={t('data.inBackup')} counts={countRecords(backup)} variant="tint" />
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+interface CountCardProps {
+  title: string;
+  counts: RecordCounts;
+  variant: 'plain' | 'tint';
+}
+
+function CountCard({ title, counts, variant }: CountCardProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Card accessible variant={variant} style={styles.card}>
+      <Text variant="label">{title}</Text>
+      <Text variant="bodySmall">{t('common.sessionCount', { count: counts.sessionCount })}</Text>
+      <Text variant="bodySmall">{t('data.entryCount', { count: counts.entryCount })}</Text>
+      <Text variant="bodySmall">{t('data.routineCount', { count: counts.routineCount })}</Text>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  comparison: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: spacing.xs },
+}));
