@@ -1,6 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { createStore } from 'zustand';
-
 import type { Subscription } from '@/domain/entitlement';
 import {
   BillingError,
@@ -10,16 +7,20 @@ import {
 } from '@/services/billing';
 import type { Clock } from '@/services/clock';
 import type { Flags } from '@/services/flags';
+import { millisecondsInDay } from 'date-fns/constants';
+import { createStore } from 'zustand';
+
+export const MONTHLY_PRODUCT_ID = 'napewell.pro.monthly';
 
 const STORAGE_KEY = 'dev.storeAccount';
 const PURCHASE_DELAY_MS = 400;
 const PERIOD_DAYS = { month: 30, year: 365 } as const;
 const PLANS: readonly BillingPlan[] = [
   { productId: 'napewell.pro.yearly', period: 'year', price: '$29.99' },
-  { productId: 'napewell.pro.monthly', period: 'month', price: '$4.99' },
+  { productId: MONTHLY_PRODUCT_ID, period: 'month', price: '$4.99' },
 ];
 
-interface StoredPurchase extends Subscription {
+export interface StoredPurchase extends Subscription {
   readonly periodMs: number;
   readonly willRenew: boolean;
 }

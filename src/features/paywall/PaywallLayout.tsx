@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ExercisePoster } from '@/components/ExercisePoster';
+import { HeroCard } from '@/components/HeroCard';
+import { IconTile } from '@/components/IconTile';
+import { InnerScreen } from '@/components/InnerScreen';
+import { Text } from '@/components/Text';
+import { MAIN_PROGRAMS } from '@/content/programs';
+import { useTranslation } from '@/i18n';
+import { goBack } from '@/state/navigation';
+import { createStyles, useTheme } from '@/theme';
+
+const UNLOCK_KEYS = [
+  'paywall.unlockSessions',
+  'paywall.unlockFocus',
+  'paywall.unlockBuilder',
+] as const;
+
+/** In points at 100% text. A shorter window omits the posters, to keep the prices in view. */
+const POSTERS_MIN_HEIGHT = 740;
+
+interface PaywallLayoutProps {
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The hero and the unlocks, which every state of the Paywall shows above `children`. */
+export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <InnerScreen backKind="close" onBack={goBack} footer={footer}>
+      <HeroCard>
+        {height / fontScale >= POSTERS_MIN_HEIGHT && (
+          <View style={styles.posters}>
+            {MAIN_PROGRAMS.map(({ id, coverExerciseId }) => (
+              <View key={id} style={styles.flexible}>
+                <ExercisePoster exerciseId={coverExerciseId} size="fill" />
+              </View>
+            ))}
+          </View>
+        )}
+        <View>
+          <Text variant="title" tone="accent" heading={1}>
+            {t('paywall.title')}
+          </Text>
+          <Text variant="bodySmall" tone="quiet">
+            {t('paywall.tagline')}
+          </Text>
+        </View>
+      </HeroCard>
+      <View role="list" style={styles.unlocks}>
+        {UNLOCK_KEYS.map((key) => (
+          <View key={key} role="listitem" style={styles.unlock}>
+            <IconTile icon="check" size={sizes.chip} />
+            <Text style={styles.flexible}>{t(key)}</Text>
+          </View>
+        ))}
+      </View>
+      {children}
+    </InnerScreen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  posters: { flexDirection: 'row', gap: spacing.sm },
+  flexible: { flex: 1 },
+  unlocks: { gap: spacing.sm, paddingVertical: spacing.xs },
+  unlock: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+}));

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { ExercisePoster } from '@/components/ExercisePoster';
+import { IconTile } from '@/components/IconTile';
+import { Notice } from '@/components/Notice';
+import { SectionTitle } from '@/components/SectionTitle';
+import { decideAccess } from '@/domain/access';
+import type { Routine } from '@/domain/routine';
+import { useTranslation } from '@/i18n';
+import { useProStatus } from '@/state/entitlement';
+import { requestAccess } from '@/state/navigation';
+import { usePlan } from '@/state/plans';
+import { getPlanSummary } from '@/state/session/labels';
+import { useStoredQuery } from '@/state/useStoredQuery';
+import { selectRoutines } from '@/storage/routines';
+import { useTheme } from '@/theme';
+
+import { LockableRow } from './LockableRow';
+
+async function openBuilder(): Promise<void> {
+  if (await requestAccess({ kind: 'routine' })) router.navigate('/routines/new');
+}
+
+export function MyRoutines() {
+  const { t } = useTranslation();
+  const { sizes } = useTheme();
+  const routines = useStoredQuery(selectRoutines);
+  const isLocked = decideAccess({ kind: 'routine' }, useProStatus()) === 'needsPro';
+  return (
+    <>
+      <SectionTitle title={t('programsTab.myRoutines')} />
+      {routines.status === 'error' && (
+        <Notice
+          variant="error"
+          title={t('common.loadFailed')}
+          message={t('common.loadFailedHint')}
+          action={{ label: t('common.retry'), onPress: routines.retry }}
+        />
+      )}
+      <View>
+        {routines.data?.map((routine) => (
+          <RoutineRow key={routine.id} routine={routine} isLocked={isLocked} />
+        ))}
+        <LockableRow
+          leading={<IconTile icon="add" size={sizes.thumbnail} />}
+          title={t('builder.newTitle')}
+          subtitle={t('programsTab.newRoutineHint')}
+          isLocked={isLocked}
+          onPress={() => void openBuilder()}
+        />
+      </View>
+    </>
+  );
+}
+
+function RoutineRow({ routine, isLocked }: { routine: Routine; isLocked: boolean }) {
+  const plan = usePlan(routine.items);
+  const [firstStep] = plan;
+  return (
+    <LockableRow
+      leading={firstStep && <ExercisePoster exerciseId={firstStep.exerciseId} />}
+      title={routine.name}
+      subtitle={getPlanSummary(plan, useTranslation())}
+      isLocked={isLocked}
+      onPress={() => router.navigate(`/routines/${routine.id}`)}
+    />
+  );
+}
