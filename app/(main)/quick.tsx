@@ -1,0 +1,1 @@
+export { QuickWorkoutScreen as default } from '@/features/workouts/quick/QuickWorkoutScreen';

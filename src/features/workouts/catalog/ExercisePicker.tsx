@@ -1,0 +1,129 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { Button, type ButtonAction } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { InnerScreen, type InnerScreenProps } from '@/components/InnerScreen';
+import { SearchField } from '@/components/SearchField';
+import { Text } from '@/components/Text';
+import { EXERCISES } from '@/content/exercises';
+import type { Category } from '@/domain/exercise';
+import { useTranslation } from '@/i18n';
+import { createStyles } from '@/theme';
+
+import { CategoryChips } from './CategoryChips';
+import { ExerciseRow } from './ExerciseRow';
+import { getSearchText } from './exerciseText';
+import { createSearch } from './search';
+
+const MAX_QUERY_LENGTH = 80;
+/** In screen heights. The default of 21 would keep the whole catalog mounted. */
+const LIST_WINDOW_SIZE = 5;
+
+interface ExercisePickerProps extends Pick<InnerScreenProps, 'title' | 'onBack' | 'backKind'> {
+  selectedIds: readonly string[];
+  /** Shown once an exercise is selected. */
+  action: ButtonAction;
+  onToggle: (exerciseId: string) => void;
+  onClear: () => void;
+  onOpenDetails: (exerciseId: string) => void;
+}
+
+/** The searchable catalog. The caller owns the selection, so no filter can change it. */
+export function ExercisePicker({
+  selectedIds,
+  action,
+  onToggle,
+  onClear,
+  onOpenDetails,
+  ...screenProps
+}: ExercisePickerProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList>(null);
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<Category | null>(null);
+  const searchExercises = useMemo(
+    () => createSearch(EXERCISES, (exercise) => getSearchText(exercise, t)),
+    [t],
+  );
+  const exercises = useMemo(
+    () => searchExercises(query).filter((exercise) => !category || exercise.category === category),
+    [searchExercises, query, category],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, category]);
+
+  function clearFilters() {
+    setQuery('');
+    setCategory(null);
+  }
+
+  return (
+    <InnerScreen
+      {...screenProps}
+      header={
+        <>
+          <SearchField
+            label={t('catalog.search', { count: EXERCISES.length })}
+            value={query}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={setQuery}
+          />
+          <CategoryChips value={category} onChange={setCategory} />
+        </>
+      }
+      footer={
+        selectedIds.length > 0 ? (
+          <View style={styles.actions}>
+            <IconButton icon="close" label={t('catalog.clearSelection')} onPress={onClear} />
+            <Button {...action} style={styles.mainAction} />
+          </View>
+        ) : (
+          <Text variant="bodySmall" tone="quiet" align="center">
+            {t('catalog.hint')}
+          </Text>
+        )
+      }
+      renderList={(listProps) => (
+        <FlatList
+          {...listProps}
+          ref={listRef}
+          data={exercises}
+          extraData={selectedIds}
+          windowSize={LIST_WINDOW_SIZE}
+          renderItem={({ item }) => (
+            <ExerciseRow
+              exercise={item}
+              selected={selectedIds.includes(item.id)}
+              onToggle={onToggle}
+              onOpenDetails={onOpenDetails}
+            />
+          )}
+          ListEmptyComponent={<NoResults onShowAll={clearFilters} />}
+        />
+      )}
+    />
+  );
+}
+
+function NoResults({ onShowAll }: { onShowAll: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      role="alert"
+      icon="search-off"
+      title={t('catalog.noResultsTitle')}
+      message={t('catalog.noResultsBody')}
+      action={{ label: t('catalog.showAll'), onPress: onShowAll }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  mainAction: { flex: 1, paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,82 @@
+import { useCallback, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { Sheet } from '@/components/Sheet';
+import { getWebProps } from '@/components/webProps';
+import { getExercise } from '@/content/exercises';
+import { useTranslation } from '@/i18n';
+import { useReducedMotion } from '@/theme';
+
+import { ExerciseDetails } from '../catalog/ExerciseDetails';
+import { ExercisePicker } from '../catalog/ExercisePicker';
+
+interface AddExercisesModalProps {
+  visible: boolean;
+  /** Receives the ids in the order in which they were selected. */
+  onAdd: (exerciseIds: readonly string[]) => void;
+  onClose: () => void;
+}
+
+export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModalProps) {
+  const { t, isRtl } = useTranslation();
+  return (
+    <Modal
+      visible={visible}
+      animationType={useReducedMotion() ? 'none' : 'slide'}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('builder.addExercises')}
+      onRequestClose={contentProps.onClose}
+    >
+      <View style={styles.content} {...getWebProps({ dir: isRtl ? 'rtl' : 'ltr' })}>
+        <ModalContent {...contentProps} />
+      </View>
+    </Modal>
+  );
+}
+
+/** Mounted only while the modal is open, so that each visit starts with nothing selected. */
+function ModalContent({ onAdd, onClose }: Omit<AddExercisesModalProps, 'visible'>) {
+  const { t } = useTranslation();
+  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
+  const [previewId, setPreviewId] = useState<string | null>(null);
+  const previewExercise = previewId === null ? null : getExercise(previewId);
+
+  const toggleExercise = useCallback((exerciseId: string) => {
+    setSelectedIds((ids) =>
+      ids.includes(exerciseId) ? ids.filter((id) => id !== exerciseId) : [...ids, exerciseId],
+    );
+  }, []);
+
+  function addSelection() {
+    onAdd(selectedIds);
+    // Removes the button, which a double tap could press again while the modal slides out.
+    setSelectedIds([]);
+    onClose();
+  }
+
+  return (
+    <>
+      <ExercisePicker
+        title={t('builder.addExercises')}
+        backKind="close"
+        selectedIds={selectedIds}
+        action={{
+          label: t('builder.addSelected', { count: selectedIds.length }),
+          onPress: addSelection,
+        }}
+        onBack={onClose}
+        onToggle={toggleExercise}
+        onClear={() => setSelectedIds([])}
+        onOpenDetails={setPreviewId}
+      />
+      {previewExercise && (
+        <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
+          <ExerciseDetails exercise={previewExercise} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ExercisePoster } from '@/components/ExercisePoster';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { getExercise } from '@/content/exercises';
+import { MAX_SIDE_SECONDS, MIN_SIDE_SECONDS } from '@/domain/plan';
+import { useTranslation } from '@/i18n';
+import { createStyles } from '@/theme';
+
+import { DragHandle } from './DragHandle';
+import { SecondsField } from './SecondsField';
+import { SwipeToRemove } from './SwipeToRemove';
+import type { ItemActions } from './useItemList';
+
+const SECONDS_RANGE = { min: MIN_SIDE_SECONDS, max: MAX_SIDE_SECONDS };
+/** In points at 100% text. A narrower window has no room for the poster beside the controls. */
+const POSTER_MIN_WIDTH = 360;
+
+/** The form clones its items on each change, so `memo` needs their fields as separate props. */
+interface ItemRowProps {
+  itemKey: string;
+  exerciseId: string;
+  seconds: string;
+  invalid: boolean;
+  actions: ItemActions;
+  onOpenOptions: (itemKey: string) => void;
+}
+
+export const ItemRow = memo(function ItemRow({
+  itemKey,
+  exerciseId,
+  seconds,
+  invalid,
+  actions,
+  onOpenOptions,
+}: ItemRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { titleKey, bilateral } = getExercise(exerciseId);
+  const title = t(titleKey);
+  const removeItem = () => actions.removeItem(itemKey);
+
+  return (
+    <SwipeToRemove onRemove={removeItem}>
+      <View style={styles.row}>
+        {width / fontScale >= POSTER_MIN_WIDTH && (
+          <ExercisePoster exerciseId={exerciseId} style={styles.poster} />
+        )}
+        <View style={styles.details}>
+          <Text variant="bodyStrong" testID="editor-item-title">
+            {title}
+          </Text>
+          <SecondsField
+            ref={(input) => actions.registerInput(itemKey, input)}
+            subject={title}
+            unitLabel={t(bilateral ? 'builder.secondsPerSide' : 'builder.seconds')}
+            range={SECONDS_RANGE}
+            value={seconds}
+            invalid={invalid}
+            onChange={(text) => actions.setSeconds(itemKey, text)}
+            onBlur={actions.validateItems}
+          />
+        </View>
+        <IconButton
+          icon="more-horiz"
+          variant="plain"
+          label={t('builder.options', { title })}
+          onPress={() => onOpenOptions(itemKey)}
+        />
+        <DragHandle
+          title={title}
+          onMoveBy={(offset) => actions.moveItem(itemKey, offset)}
+          onRemove={removeItem}
+        />
+      </View>
+    </SwipeToRemove>
+  );
+});
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.screen,
+  },
+  poster: { marginEnd: spacing.md },
+  details: { flex: 1, gap: spacing.xs },
+}));

@@ -1,0 +1,49 @@
+import { getExercise } from '@/content/exercises';
+import type { Routine } from '@/domain/routine';
+import { getServices } from '@/services';
+
+const DEFAULT_REST_SECONDS = 5;
+
+export interface DraftItem {
+  /** Identifies the row, since a workout may contain an exercise more than once. */
+  key: string;
+  exerciseId: string;
+  seconds: string;
+}
+
+/** The editor's form values. Numbers are held as typed, so that invalid input is kept. */
+export interface WorkoutDraft {
+  name: string;
+  items: DraftItem[];
+  restSeconds: string;
+}
+
+/** A draft that has passed validation. */
+export type Workout = Pick<Routine, 'name' | 'items'>;
+
+export const EMPTY_DRAFT = createDraft({ name: '', items: [] });
+
+export function createDraftItem(
+  exerciseId: string,
+  seconds = getExercise(exerciseId).defaultSeconds,
+): DraftItem {
+  return { key: getServices().device.createUuid(), exerciseId, seconds: String(seconds) };
+}
+
+export function createDraft({ name, items }: Workout): WorkoutDraft {
+  return {
+    name,
+    items: items.map(({ exerciseId, seconds }) => createDraftItem(exerciseId, seconds)),
+    restSeconds: String(items[0]?.restSeconds ?? DEFAULT_REST_SECONDS),
+  };
+}
+
+/** A negative `offset` moves the item up. It stops at either end of `items`. */
+export function moveDraftItem(items: DraftItem[], key: string, offset: number): DraftItem[] {
+  const fromIndex = items.findIndex((item) => item.key === key);
+  const movedItem = items[fromIndex];
+  if (!movedItem) return items;
+  const reorderedItems = items.filter((item) => item !== movedItem);
+  reorderedItems.splice(Math.max(0, fromIndex + offset), 0, movedItem);
+  return reorderedItems;
+}

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useDisclaimerStore } from '@/state/disclaimer';
+
+import { createDraftItem, EMPTY_DRAFT, type WorkoutDraft } from '../editor/draft';
+
+/**
+ * The catalog's selection and the quick workout's form values are one draft, so that moving
+ * between the two screens loses neither the order nor the durations.
+ */
+export const useQuickDraft = create<WorkoutDraft>(() => EMPTY_DRAFT);
+
+// Deleting all data resets the disclaimer, and must not leave a selection behind.
+useDisclaimerStore.subscribe(({ isAccepted }) => {
+  if (!isAccepted) clearQuickDraft();
+});
+
+export function useQuickExerciseIds(): readonly string[] {
+  return useQuickDraft(useShallow(({ items }) => items.map(({ exerciseId }) => exerciseId)));
+}
+
+export function toggleQuickExercise(exerciseId: string): void {
+  useQuickDraft.setState(({ items }) => {
+    const otherItems = items.filter((item) => item.exerciseId !== exerciseId);
+    const wasSelected = otherItems.length < items.length;
+    return { items: wasSelected ? otherItems : [...items, createDraftItem(exerciseId)] };
+  });
+}
+
+export function clearQuickDraft(): void {
+  useQuickDraft.setState(EMPTY_DRAFT);
+}
