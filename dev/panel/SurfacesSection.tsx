@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { useStore } from 'zustand';
-
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -12,6 +8,9 @@ import { DIARY_LIMITS } from '@/domain/diary';
 import { getServices } from '@/services';
 import { findWidgetContent } from '@/services/widgets';
 import { useTimeStore } from '@/state/time';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { SurfaceRecorder } from '../standIns/surfaceRecorder';
 import { surfaceRecorder } from '../standIns/surfaces';
@@ -33,11 +32,11 @@ export function SurfacesSection() {
         </>
       )}
       <SectionTitle title="Shortcut links" />
-      <Button variant="secondary" label="Open /start" onPress={() => router.replace('/start')} />
+      <Button variant="secondary" label="Open /start" onPress={() => router.dismissTo('/start')} />
       <Button
         variant="secondary"
         label="Open /log-pain"
-        onPress={() => router.replace('/log-pain')}
+        onPress={() => router.dismissTo('/log-pain')}
       />
     </>
   );
@@ -86,7 +85,7 @@ function WidgetPreview({ recorder }: RecorderProps) {
   return (
     <>
       <SectionTitle title="Widget" />
-      <Card variant="hero" testID="dev-widget" onPress={() => router.replace('/start')}>
+      <Card variant="hero" testID="dev-widget" onPress={() => router.dismissTo('/start')}>
         <Text tone="quiet">{content.overline}</Text>
         <Text variant="subhead" tone="primary">
           {content.title}

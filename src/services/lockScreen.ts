@@ -27,7 +27,6 @@ export interface LockScreenContent {
   /** Epoch time after which the exercise and time may be false. Absent while paused. */
   readonly staleAt?: number;
   readonly buttons: readonly LockScreenButton[];
-  readonly isRtl: boolean;
 }
 
 /** The Live Activity on iOS, and the ongoing notification on Android. Methods never throw. */

@@ -1,4 +1,3 @@
-import type { Settings } from '@/domain/settings';
 import type { WidgetSnapshot } from '@/domain/widget';
 
 /** Translated and free of nulls, because iOS stores it in a property list. No diary data. */
@@ -18,7 +17,6 @@ export interface WidgetContent {
   /** 0 when there is no program. */
   readonly dayCount: number;
   readonly weekDays: readonly { readonly label: string; readonly isDone: boolean }[];
-  readonly appearance: Settings['appearance'];
   readonly isRtl: boolean;
 }
 

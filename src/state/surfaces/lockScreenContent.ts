@@ -28,7 +28,7 @@ export function createLockScreenContent(
   snapshot: LockScreenSnapshot,
   translator: Translator,
 ): LockScreenContent {
-  const { t, format, isRtl } = translator;
+  const { t, format } = translator;
   const { stepNumber, stepCount, timer, staleAt } = snapshot;
   const commands: LockScreenCommand[] = [snapshot.isPaused ? 'resume' : 'pause', 'skip'];
   return {
@@ -43,6 +43,5 @@ export function createLockScreenContent(
     fixedTimeText: format.duration(snapshot.fixedSeconds),
     staleAt,
     buttons: commands.map((command) => ({ command, label: t(`player.${command}`) })),
-    isRtl,
   };
 }

@@ -1,4 +1,3 @@
-import type { Settings } from '@/domain/settings';
 import type { WidgetSnapshot } from '@/domain/widget';
 import type { MessageKey, Translator } from '@/i18n';
 import type { WidgetContent } from '@/services/widgets';
@@ -14,7 +13,6 @@ const TEXT_KEYS: Record<WidgetSnapshot['status'], { title: MessageKey; status: M
 export function createWidgetContent(
   snapshot: WidgetSnapshot<MessageKey>,
   { t, format, isRtl }: Translator,
-  appearance: Settings['appearance'],
 ): WidgetContent {
   const { status, dayIndex, dayCount, doneDayCount, streak } = snapshot;
   const dayValues = { day: dayIndex, total: dayCount };
@@ -32,7 +30,6 @@ export function createWidgetContent(
       label: format.date(date, 'weekdayNarrow'),
       isDone,
     })),
-    appearance,
     isRtl,
   };
 }

@@ -5,7 +5,6 @@ import { getServices } from '@/services';
 import type { WidgetEntry, Widgets } from '@/services/widgets';
 
 import { useEntitlement } from '../entitlement';
-import { useSettings } from '../settings';
 import { getZonedTime, useTimeStore } from '../time';
 import { getTodayWorkout } from '../todayWorkout';
 import { useUserData } from '../userData';
@@ -27,8 +26,7 @@ function createEntry(startsAt: number): WidgetEntry {
     sessionCounts: recentSessionCounts,
     firstWeekday: useTimeStore.getState().firstWeekday,
   });
-  const { appearance } = useSettings.getState();
-  return { startsAt, content: createWidgetContent(snapshot, getTranslator(), appearance) };
+  return { startsAt, content: createWidgetContent(snapshot, getTranslator()) };
 }
 
 function listComingMidnights(now: number): number[] {
@@ -59,7 +57,7 @@ export function startWidgetSync(widgets: Widgets): void {
     debounceTimer = setTimeout(sendIfChanged, DEBOUNCE_MS);
   }
 
-  for (const store of [useUserData, useEntitlement, useSettings, useTimeStore]) {
+  for (const store of [useUserData, useEntitlement, useTimeStore]) {
     store.subscribe(scheduleUpdate);
   }
   subscribeToTranslator(scheduleUpdate);

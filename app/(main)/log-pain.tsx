@@ -1,0 +1,1 @@
+export { LogPainScreen as default } from '@/features/shortcuts/LogPainScreen';

@@ -1,0 +1,1 @@
+export { StartLinkScreen as default } from '@/features/shortcuts/StartLinkScreen';
