@@ -1,8 +1,8 @@
-import { CATEGORIES } from '../domain/exercise';
-import english from '../i18n/locales/en/content.json';
 import { EXERCISES } from './exercises';
 import { PROGRAMS } from './programs';
 import { DISCLAIMER_TIP_KEY, TIPS } from './tips';
+import { CATEGORIES } from '../domain/exercise';
+import english from '../i18n/locales/en/content.json';
 
 function listLeafKeys(node, path = []) {
   if (typeof node === 'string') return [path.join('.')];

@@ -1,6 +1,6 @@
+import { EXERCISES, findExercise, getExercise } from '.';
 import { CATEGORIES, getRepetitionSeconds } from '../../domain/exercise';
 import english from '../../i18n/locales/en/content.json';
-import { EXERCISES, findExercise, getExercise } from '.';
 
 const HOLD_SECONDS_BY_KIND = { flow: [0, 0], breath: [0, 0], effort: [5, 10], stretch: [10, 30] };
 

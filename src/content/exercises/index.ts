@@ -1,9 +1,9 @@
-import type { Exercise } from '../../domain/exercise';
 import { BACK_RELIEF_EXERCISES } from './backRelief';
 import { MOBILITY_EXERCISES } from './mobility';
 import { POSTURE_EXERCISES } from './posture';
 import { RELAXATION_EXERCISES } from './relaxation';
 import { UPPER_BACK_EXERCISES } from './upperBack';
+import type { Exercise } from '../../domain/exercise';
 
 const CATALOG = [
   ...MOBILITY_EXERCISES,

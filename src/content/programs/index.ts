@@ -1,8 +1,8 @@
-import type { Program, ProgramDay } from '../../domain/program';
 import { FOCUS_CATALOG } from './focus';
 import { GENTLE_START } from './gentleStart';
 import { STEADY_STRENGTH } from './steadyStrength';
 import { STRONG_AND_TALL } from './strongAndTall';
+import type { Program, ProgramDay } from '../../domain/program';
 
 const MAIN_CATALOG = [GENTLE_START, STEADY_STRENGTH, STRONG_AND_TALL];
 

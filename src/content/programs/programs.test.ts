@@ -1,7 +1,7 @@
+import { findProgram, FOCUS_PROGRAMS, getProgram, getProgramDay, MAIN_PROGRAMS, PROGRAMS } from '.';
 import { CATEGORIES, getRepetitionSeconds } from '../../domain/exercise';
 import { buildPlan, estimateRealSeconds } from '../../domain/plan';
 import { EXERCISES, getExercise } from '../exercises';
-import { findProgram, FOCUS_PROGRAMS, getProgram, getProgramDay, MAIN_PROGRAMS, PROGRAMS } from '.';
 
 const SESSIONS = PROGRAMS.flatMap((program) => program.days);
 
