@@ -5,6 +5,7 @@ import { BrandCard } from './BrandCard';
 const meta = {
   title: 'Basics/BrandCard',
   component: BrandCard,
+  args: { overline: 'Welcome' },
 } satisfies Meta<typeof BrandCard>;
 
 export default meta;
@@ -12,5 +13,3 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Default: Story = {};
-
-export const WithVersion: Story = { args: { overline: 'Version 1.0.0' } };

@@ -28,6 +28,6 @@ export function InfoItem({ title, body, ...iconProps }: InfoItemProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  item: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  item: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingTop: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
 }));

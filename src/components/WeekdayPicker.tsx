@@ -62,6 +62,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
-  wrapped: { flexGrow: 0, flexBasis: '24.4%' },
+  wrapped: { flexGrow: 0, flexBasis: '24%' },
   selected: { backgroundColor: colors.accent },
 }));

@@ -20,7 +20,16 @@ export function DisclaimerStep({
 }: DisclaimerStepProps) {
   const { t } = useTranslation();
   const footer = (
-    <>
+    <Button label={t('common.continue')} disabled={!isAcknowledged} onPress={onContinue} />
+  );
+  // The checkbox scrolls with the advice, so that a small screen shows the advice before it.
+  return (
+    <OnboardingStep stepNumber={1} footer={footer}>
+      <BrandCard overline={t('onboarding.welcome')} />
+      <Text variant="headline" heading>
+        {t('onboarding.safetyTitle')}
+      </Text>
+      <SafetyAdvice />
       <Row
         role="checkbox"
         variant="card"
@@ -28,16 +37,6 @@ export function DisclaimerStep({
         selected={isAcknowledged}
         onPress={() => onAcknowledgedChange(!isAcknowledged)}
       />
-      <Button label={t('common.continue')} disabled={!isAcknowledged} onPress={onContinue} />
-    </>
-  );
-  return (
-    <OnboardingStep stepNumber={1} footer={footer}>
-      <BrandCard />
-      <Text variant="headline" heading>
-        {t('onboarding.safetyTitle')}
-      </Text>
-      <SafetyAdvice />
     </OnboardingStep>
   );
 }

@@ -2,8 +2,7 @@ import Constants from 'expo-constants';
 
 import { useTranslation } from '@/i18n';
 
-export function useVersionLabel(): string | undefined {
+export function useVersionLabel(): string {
   const { t } = useTranslation();
-  const version = Constants.expoConfig?.version;
-  return version && t('settings.version', { version });
+  return t('settings.version', { version: Constants.expoConfig?.version ?? '' });
 }
