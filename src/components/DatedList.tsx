@@ -65,7 +65,8 @@ export function DatedList<Item extends DatedItem>({
           <ItemComponent item={item} />
         </>
       )}
-      ListEmptyComponent={status === 'ready' ? emptyState : null}
+      // A component, because FlatList overwrites the `style` of an element.
+      ListEmptyComponent={status === 'ready' ? () => emptyState : null}
       ListFooterComponent={<ListStatus {...query} />}
     />
   );

@@ -33,7 +33,11 @@ const VALUE_SCHEMAS = {
   systolic: createRangeSchema(DIARY_LIMITS.systolic).nullable(),
   diastolic: createRangeSchema(DIARY_LIMITS.diastolic).nullable(),
   pulse: createRangeSchema(DIARY_LIMITS.pulse).nullable(),
-  note: z.string().max(DIARY_LIMITS.noteLength, 'noteTooLong' satisfies DiaryIssue),
+  note: z
+    .string()
+    // SQLite would end the text at a NUL character.
+    .overwrite((note) => note.replaceAll('\0', ''))
+    .max(DIARY_LIMITS.noteLength, 'noteTooLong' satisfies DiaryIssue),
 };
 
 function checkPressure({ systolic, diastolic }: DiaryValues, context: z.RefinementCtx): void {

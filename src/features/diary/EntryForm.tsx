@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { InnerScreen } from '@/components/InnerScreen';
@@ -11,6 +13,7 @@ import { NoteField } from './NoteField';
 import { ReadingFields } from './ReadingFields';
 import { SymptomFields } from './SymptomFields';
 import { goToDiary, useEntryForm } from './useEntryForm';
+import { useErrorScroll } from './useErrorScroll';
 
 interface EntryFormProps {
   title: string;
@@ -21,15 +24,18 @@ interface EntryFormProps {
 
 export function EntryForm({ title, subtitle, entryId, initialValues }: EntryFormProps) {
   const { t } = useTranslation();
+  const { scrollRef, measureReadings, scrollToErrors } = useErrorScroll();
   const { control, submission, discardSheetProps, noticeSheetProps } = useEntryForm(
     entryId,
     initialValues,
+    scrollToErrors,
   );
   return (
     <InnerScreen
       title={title}
       backKind="close"
       onBack={goToDiary}
+      scrollRef={scrollRef}
       footer={
         <Button
           label={t('common.save')}
@@ -45,7 +51,9 @@ export function EntryForm({ title, subtitle, entryId, initialValues }: EntryForm
       ) : null}
       <SymptomFields control={control} />
       <SectionDivider />
-      <ReadingFields control={control} />
+      <View onLayout={measureReadings}>
+        <ReadingFields control={control} />
+      </View>
       <NoteField control={control} />
       <ConfirmSheet {...discardSheetProps} />
       <HighPressureSheet {...noticeSheetProps} />

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, type Control, type SubmitErrorHandler } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { needsPressureNotice, type DiaryValues } from '@/domain/diary';
@@ -19,7 +19,11 @@ export function goToDiary(): void {
   router.dismissTo('/diary');
 }
 
-export function useEntryForm(entryId: string, initialValues: DiaryValues) {
+export function useEntryForm(
+  entryId: string,
+  initialValues: DiaryValues,
+  onInvalid: SubmitErrorHandler<DiaryFormInput>,
+) {
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(diaryFormSchema),
     defaultValues: toDiaryFormInput(initialValues),
@@ -46,7 +50,7 @@ export function useEntryForm(entryId: string, initialValues: DiaryValues) {
 
   return {
     control,
-    submission: useAsyncAction(() => handleSubmit(saveValues)()),
+    submission: useAsyncAction(() => handleSubmit(saveValues, onInvalid)()),
     discardSheetProps: discardGuard.sheetProps,
     noticeSheetProps: { visible: isNoticeVisible, onClose: closeNotice },
   };

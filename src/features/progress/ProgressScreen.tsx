@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { Button } from '@/components/Button';
 import { DatedList } from '@/components/DatedList';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
-import { Button } from '@/components/Button';
 import { SectionDivider } from '@/components/SectionDivider';
 import { SectionTitle } from '@/components/SectionTitle';
 import { TabScreen, type TabScreenProps } from '@/components/TabScreen';

@@ -8,15 +8,15 @@ import { useStreaks } from '@/state/useStreaks';
 import type { HistoryTotals } from '@/storage/history';
 import { createStyles } from '@/theme';
 
-/** The figures wrap in pairs, so that a narrow screen shows two even rows. */
+/** When the four figures do not fit on one line, each pair wraps into a column. */
 export function TotalsCard({ totals }: { totals: HistoryTotals }) {
   const styles = useStyles();
   const { t, format } = useTranslation();
   const { current, best } = useStreaks();
   const minutes = Math.round(totals.secondsDone / secondsInMinute);
   return (
-    <Card variant="hero" style={styles.row}>
-      <View style={[styles.row, styles.pair]}>
+    <Card variant="hero" style={styles.card}>
+      <View style={styles.pair}>
         <StatTile
           testID="progress-sessions"
           value={format.number(totals.sessionCount)}
@@ -28,7 +28,7 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
           label={t('progress.minutes')}
         />
       </View>
-      <View style={[styles.row, styles.pair]}>
+      <View style={styles.pair}>
         <StatTile
           testID="progress-streak"
           value={format.number(current)}
@@ -45,6 +45,6 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  pair: { flexGrow: 1, maxWidth: '100%' },
+  card: { flexDirection: 'row', gap: spacing.md },
+  pair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 }));

@@ -9,7 +9,7 @@ import { createStyles } from '@/theme';
 
 import { ChartScrubber } from './ChartScrubber';
 import { DateAxis } from './DateAxis';
-import { PLOT_HEIGHT, PLOT_TOP_INSET } from './plotProps';
+import { PLOT_HEIGHT, PLOT_INSET } from './plotProps';
 import type { BucketSelection } from './useBucketSelection';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
@@ -104,6 +104,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   grid: { height: PLOT_HEIGHT, justifyContent: 'space-between' },
   gridLine: { height: StyleSheet.hairlineWidth, backgroundColor: colors.track },
-  marks: { position: 'absolute', top: -PLOT_TOP_INSET, width: '100%', pointerEvents: 'none' },
+  marks: { position: 'absolute', top: -PLOT_INSET, width: '100%', pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

@@ -14,6 +14,12 @@ const LABEL_STYLES: Readonly<Record<ChartRange, DateStyle>> = {
   year: 'monthShort',
 };
 
+/** The width that a label needs, as a multiple of its text's. */
+const LABEL_SPACING_RATIO = 1.2;
+
+/** Larger labels would leave room for only one. The date below the chart scales in full. */
+const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.4 } as const;
+
 interface DateAxisProps {
   window: ChartWindow;
   bucketWidth: number;
@@ -28,7 +34,7 @@ export function DateAxis({ window, bucketWidth }: DateAxisProps) {
   return (
     <View aria-hidden style={styles.axis}>
       <View style={styles.measurement} onLayout={measureText}>
-        <Text variant="caption">{labels.join('\n')}</Text>
+        <Text {...LABEL_PROPS}>{labels.join('\n')}</Text>
       </View>
       {textWidth > 0 && bucketWidth > 0 && (
         <AxisLabels labels={labels} textWidth={textWidth} bucketWidth={bucketWidth} />
@@ -46,7 +52,7 @@ interface AxisLabelsProps {
 function AxisLabels({ labels, textWidth, bucketWidth }: AxisLabelsProps) {
   const styles = useStyles();
   const { spacing } = useTheme();
-  const labelWidth = textWidth + spacing.xs;
+  const labelWidth = textWidth * LABEL_SPACING_RATIO;
   const { indexes, stride } = selectLabelIndexes({
     bucketCount: labels.length,
     bucketWidth,
@@ -60,7 +66,7 @@ function AxisLabels({ labels, textWidth, bucketWidth }: AxisLabelsProps) {
     <View testID="chart-dates" style={[styles.labels, { marginStart, gap }]}>
       {indexes.map((index) => (
         <View key={index} style={{ width: labelWidth }}>
-          <Text variant="caption" tone="quiet" align="center" numberOfLines={1}>
+          <Text {...LABEL_PROPS} tone="quiet" align="center" numberOfLines={1}>
             {labels[index]}
           </Text>
         </View>

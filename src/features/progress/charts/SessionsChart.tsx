@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/Text';
@@ -50,18 +51,21 @@ const SessionBars = memo(function SessionBars({ buckets, bucketWidth, maxValue }
   const { colors, radii } = useTheme();
   const barWidth = bucketWidth * BAR_WIDTH_RATIO;
   const spacing = bucketWidth - barWidth;
+  // A margin centres the bars, because a browser applies `initialSpacing` twice.
   return (
-    <BarChart
-      {...MARKS_ONLY_PROPS}
-      data={buckets.map(({ sessionCount }) => ({ value: sessionCount }))}
-      width={bucketWidth * buckets.length}
-      maxValue={maxValue}
-      barWidth={barWidth}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
-      barBorderRadius={Math.min(radii.sm, barWidth / 3)}
-      frontColor={colors.primary}
-      disablePress
-    />
+    <View style={{ marginStart: spacing / 2 }}>
+      <BarChart
+        {...MARKS_ONLY_PROPS}
+        data={buckets.map(({ sessionCount }) => ({ value: sessionCount }))}
+        width={bucketWidth * buckets.length}
+        maxValue={maxValue}
+        barWidth={barWidth}
+        spacing={spacing}
+        initialSpacing={0}
+        barBorderRadius={Math.min(radii.sm, barWidth / 3)}
+        frontColor={colors.primary}
+        disablePress
+      />
+    </View>
   );
 });

@@ -1,7 +1,7 @@
 export const PLOT_HEIGHT = 88;
 
-/** Room above the top grid line, so that a point at the maximum is not clipped. */
-export const PLOT_TOP_INSET = 10;
+/** Room beyond the outer grid lines, so that a point on one is not clipped. */
+export const PLOT_INSET = 10;
 
 /**
  * Has the chart library draw the marks alone. Its own axes have fixed label widths and no
@@ -9,7 +9,7 @@ export const PLOT_TOP_INSET = 10;
  */
 export const MARKS_ONLY_PROPS = {
   height: PLOT_HEIGHT,
-  yAxisExtraHeight: PLOT_TOP_INSET,
+  yAxisExtraHeight: PLOT_INSET,
   hideAxesAndRules: true,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
