@@ -19,6 +19,7 @@ export function createPlayer(source: number): AudioPlayer {
 }
 
 export function releasePlayer(player: AudioPlayer): void {
+  player.pause();
   // remove() only unregisters the player. release() frees it.
   player.remove();
   player.release();

@@ -42,6 +42,12 @@ test('plays on resume after a call made play() throw', async () => {
   expect(player.play).toHaveLastReturnedWith(undefined);
 });
 
+test('frees the player during a pause, so the end of a call cannot restart it', async () => {
+  await applyMode('running');
+  await applyMode('paused');
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
 test('frees the player and the audio session at the end', async () => {
   await applyMode('running');
   await applyMode('off');

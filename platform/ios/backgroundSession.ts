@@ -21,11 +21,10 @@ async function updateBed({ mode, soundOn }: BackgroundState): Promise<void> {
     bedPlayer.play();
     return;
   }
-  bedPlayer?.pause();
-  if (mode === 'paused' || !bedPlayer) return;
-  releasePlayer(bedPlayer);
+  // A pause frees the player too, because expo-audio would restart it when a call ends.
+  if (bedPlayer) releasePlayer(bedPlayer);
   bedPlayer = undefined;
-  await setIsAudioActiveAsync(false);
+  if (mode === 'off') await setIsAudioActiveAsync(false);
 }
 
 /** iOS suspends a background app unless it is playing audio, so a running session loops a quiet bed. */
