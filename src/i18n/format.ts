@@ -42,7 +42,7 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
     (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
-  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+  const timeOptions: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
   if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
 
   const number = (value: number) => getNumberFormat({}).format(value);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { DEFAULT_LANGUAGE, type Language } from '@/domain/language';
 
-import { ENGLISH_MESSAGES } from './locales/en';
+import { MESSAGES as ENGLISH_MESSAGES } from './locales/en';
 import { loadMessages } from './messages';
 import { createTranslator, type RegionalPreferences, type Translator } from './translator';
 

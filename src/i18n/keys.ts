@@ -1,4 +1,4 @@
-import type { ENGLISH_MESSAGES } from './locales/en';
+import type { MESSAGES as ENGLISH_MESSAGES } from './locales/en';
 
 type Message = string | { other: string };
 

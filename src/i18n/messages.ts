@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/language';
 
-import { ENGLISH_MESSAGES } from './locales/en';
+import { MESSAGES as ENGLISH_MESSAGES } from './locales/en';
 
 const LOADERS: Partial<Record<Language, () => Promise<object>>> = {};
 

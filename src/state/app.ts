@@ -28,7 +28,6 @@ function handleForeground(): void {
   refreshTime();
   refreshVoiceList();
   void applyInterfaceLanguage();
-  void verifyEntitlementIfDue();
   void endResumableSessionIfExpired();
 }
 
@@ -37,17 +36,13 @@ function handleSettingsChange(settings: Settings, previous: Settings): void {
   if (settings.voiceOn !== previous.voiceOn) useSessionStore.getState().session?.restartSpeech();
 }
 
-function handleTimeChange(time: { today: string }, previous: { today: string }): void {
-  if (time.today !== previous.today) void verifyEntitlementIfDue();
-}
-
 /** Starts everything that runs for the life of the process once the stores are loaded. */
 function startBackgroundWork(): void {
   const { device, interruptions } = getServices();
   device.addForegroundListener(handleForeground);
   interruptions?.addListener(() => sendPlayerCommand('interrupt'));
   useSettings.subscribe(handleSettingsChange);
-  useTimeStore.subscribe(handleTimeChange);
+  useTimeStore.subscribe(verifyEntitlementIfDue);
   refreshVoiceList();
   void verifyEntitlementIfDue();
   startReminderSync();

@@ -30,8 +30,16 @@ export function PainSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      <Text>{t('player.hurtsAdvice')}</Text>
-      <Notice variant="warning" message={t('player.hurtsEmergency')} />
+      <Notice
+        icon="medical-services"
+        title={t('onboarding.stopTitle')}
+        message={t('onboarding.stopBody')}
+      />
+      <Notice
+        variant="warning"
+        title={t('onboarding.emergencyTitle')}
+        message={t('onboarding.emergencyBody')}
+      />
       {canDrop && (
         <Text variant="bodySmall" tone="quiet">
           {t('player.dropHint')}

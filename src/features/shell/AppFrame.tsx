@@ -9,12 +9,13 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
+import { getDirectionProps } from '@/components/directionProps';
 import { ToastHost } from '@/components/ToastHost';
 import { useTranslation } from '@/i18n';
 import { useSettings } from '@/state/settings';
 import { ThemeProvider, THEMES } from '@/theme';
 
-import { applyAppearance, applyLanguage, getDirectionProps } from './hostWindow';
+import { applyAppearance, applyLanguage } from './hostWindow';
 
 /** Applies the appearance and the interface language to everything on screen. */
 export function AppFrame({ children }: { children: ReactNode }) {

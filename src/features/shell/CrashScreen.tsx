@@ -21,11 +21,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <AppFrame>
       <InnerScreen title={t('common.appName')}>
-        <ErrorState
-          title={t('shell.crashTitle')}
-          message={t('shell.crashBody')}
-          onRetry={() => void retry()}
-        />
+        <ErrorState message={t('shell.crashBody')} onRetry={() => void retry()} />
       </InnerScreen>
     </AppFrame>
   );

@@ -1,4 +1,4 @@
-import { Appearance, I18nManager, type ViewProps, type ViewStyle } from 'react-native';
+import { Appearance, I18nManager } from 'react-native';
 
 import { isRtlLanguage, type Language } from '@/domain/language';
 import type { Settings } from '@/domain/settings';
@@ -12,8 +12,4 @@ export function applyAppearance(appearance: Settings['appearance']): void {
 export function applyLanguage(language: Language): void {
   I18nManager.allowRTL(isRtlLanguage(language));
   I18nManager.forceRTL(isRtlLanguage(language));
-}
-
-export function getDirectionProps(direction: 'ltr' | 'rtl', style: ViewStyle): ViewProps {
-  return { style: [style, { direction }] };
 }

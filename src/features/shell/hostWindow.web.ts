@@ -1,5 +1,3 @@
-import type { ViewStyle } from 'react-native';
-
 import type { Language } from '@/domain/language';
 import type { Settings } from '@/domain/settings';
 
@@ -10,8 +8,4 @@ export function applyAppearance(appearance: Settings['appearance']): void {
 
 export function applyLanguage(language: Language): void {
   document.documentElement.lang = language;
-}
-
-export function getDirectionProps(direction: 'ltr' | 'rtl', style: ViewStyle) {
-  return { dir: direction, style };
 }

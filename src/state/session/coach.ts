@@ -2,8 +2,8 @@ import type { Cue, PacingTone, PacingWord, PlayerEffect, PlayerState } from '@/d
 import { getServices } from '@/services';
 
 import { useSettings } from '../settings';
-import type { Narrator } from '../voice/narrator';
 import { getAnnouncementText, getClosingTextKey, getCueTextKey } from './script';
+import type { Narrator } from '../voice/narrator';
 
 /** Turns the player's effects into speech, sound and vibration, as the settings allow. */
 export class Coach {

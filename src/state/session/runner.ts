@@ -8,10 +8,10 @@ import { getServices } from '@/services';
 import { replaceCheckpoint } from '@/storage/checkpoint';
 
 import { getDatabase } from '../database';
-import { createNarrator, type Narrator } from '../voice/narrator';
 import { Coach } from './coach';
 import { saveSession } from './save';
 import { useSessionStore, type Session } from './store';
+import { createNarrator, type Narrator } from '../voice/narrator';
 
 const CHECKPOINT_INTERVAL_MS = 3000;
 

@@ -51,7 +51,7 @@ test('the coach speaks a whole session in order', async () => {
     ...countdown,
     'Halfway',
     'Rest. One more to go.',
-    `${getAnnouncement('sideNeckStretch')} Left side first.`,
+    getAnnouncement('sideNeckStretch').replace('. ', '. Left side first. '),
     ...countdown,
     'Switch sides. Right side.',
     ...countdown,
