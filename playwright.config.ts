@@ -15,6 +15,7 @@ export default defineConfig({
   use: {
     // globalSetup sets APP_URL before the workers read this file.
     baseURL: process.env.APP_URL,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',

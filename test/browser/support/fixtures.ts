@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { installFakeSpeech } from './fakeSpeech';
+import { countWorkerRequests } from './pendingWrites';
 
 /** A Thursday. */
 export const START_TIME = new Date('2027-01-07T09:00:00Z');
@@ -21,6 +22,7 @@ export const test = baseTest.extend<{ voices: { tags: string[] }; consoleProblem
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     await page.clock.install({ time: START_TIME });
     await page.addInitScript(installFakeSpeech, voices.tags);
+    await page.addInitScript(countWorkerRequests);
     await provide(page);
     expect(consoleProblems).toEqual([]);
   },
