@@ -23,7 +23,7 @@ async function renderClip(rig: Rig, clip: Clip): Promise<void> {
     return frame;
   };
   await encodeVideo(listFrameProgress(clip).map(getFrame), getVideoPath(clip.id));
-  await writePoster(getFrame(clip.posterAt ?? getPeakProgress(clip)), getPosterPath(clip.id));
+  await writePoster(getFrame(getPeakProgress(clip)), getPosterPath(clip.id));
   recordRender(clip);
 }
 

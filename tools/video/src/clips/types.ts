@@ -56,8 +56,6 @@ export interface ClipDefinition extends Furniture {
   readonly outline?: boolean;
   /** For a bilateral exercise: a point, and where the left side's peak takes it from neutral. */
   readonly leftSide?: readonly [BodyPoint, MoveDirection];
-  /** The progress, from 0 to 1, that the poster shows. The default is the peak. */
-  readonly posterAt?: number;
 }
 
 export type ClipDefinitions = Readonly<Record<string, ClipDefinition>>;

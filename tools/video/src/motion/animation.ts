@@ -21,6 +21,8 @@ export interface PoseState {
 const DETOUR_SAMPLES = [0.5, 0.3, 0.7, 0.12, 0.88];
 const DETOUR_ITERATIONS = 4;
 const MAX_DETOUR = 16;
+/** Enough to slide over a curved surface without visibly letting go of it. */
+const MAX_PINNED_DETOUR = 1.5;
 
 /** A clip's solved keyframes. Posing it moves the rig, which all animations share. */
 export class Animation {
@@ -87,7 +89,7 @@ export class Animation {
   /** Pushes each arm's path outward until it is clear of the body at `position`. */
   private widenDetours(position: PathPosition): void {
     const { stage } = this;
-    this.poseOnPath(position);
+    const { arms } = this.poseOnPath(position);
     this.rig.updateColliders();
     for (const side of SIDES) {
       for (let iteration = 0; iteration < DETOUR_ITERATIONS; iteration++) {
@@ -99,7 +101,7 @@ export class Animation {
         if (gap > -TOLERATED_DEPTH) break;
         this.detours[position.segment][side]
           .addScaledVector(stage.measureNormal(point, 1), -gap / Math.sin(Math.PI * position.t))
-          .clampLength(0, MAX_DETOUR);
+          .clampLength(0, arms[side].isPinned ? MAX_PINNED_DETOUR : MAX_DETOUR);
         this.poseOnPath(position);
       }
     }

@@ -10,6 +10,7 @@ export interface ArmState {
   readonly angles: ArmAngles;
   /** Centimetres by which a pinned hand is short of its target. */
   readonly shortfall: number;
+  readonly isPinned: boolean;
 }
 
 /** The hand's world transform while it holds on to one anchor. */
@@ -55,6 +56,7 @@ export function poseArmBetweenKeys(arm: Arm, blend: Blend<ArmKey>, detour: Vecto
   );
   return {
     angles: arm.measureJoints(shape).angles,
+    isPinned: hand !== undefined,
     shortfall: hand?.position.distanceTo(arm.hand.wrist.position) ?? 0,
   };
 }

@@ -22,9 +22,10 @@ export interface ArmSolution {
 
 const CONTACTS = {
   palm: { hand: 'flat', heelLift: 0 },
-  back: { hand: 'relaxed', heelLift: 0 },
   fingertips: { hand: 'cupped', heelLift: 10 },
 } as const;
+
+const MAX_SETTLE_ATTEMPTS = 3;
 
 /** Degrees by which the solver may turn the hand, and the elbow, from their preferred direction. */
 const HAND_TURNS = [-30, -20, -10, 0, 10, 20, 30];
@@ -107,10 +108,7 @@ export function solveTouch(stage: Stage, arm: Arm, pose: TouchingArm): ArmSoluti
   const placeHand = (turn: number): HandTransform => {
     const tangent = rotateAbout(fingers, normal, turn);
     const direction = rotateAbout(tangent, getPerpendicular(normal, tangent), heelLift);
-    const rotation = arm.hand.getRotation(
-      direction,
-      contact === 'back' ? normal : normal.clone().negate(),
-    );
+    const rotation = arm.hand.getRotation(direction, normal.clone().negate());
     return {
       rotation,
       position: new Vector3().subVectors(point, rotateVector(contactOffset, rotation)),
@@ -131,10 +129,13 @@ export function solveTouch(stage: Stage, arm: Arm, pose: TouchingArm): ArmSoluti
     const curls = closesFingers ? closeFingers(stage, arm.hand) : HAND_SHAPES[handShape];
     return { shape, curls, target: { anchor, position: hand.position } };
   };
-  const solution = restHand();
+  let solution = restHand();
   // Bending the wrist and the digits reshapes the palm, so the hand may have to settle again.
-  const { gap } = stage.findClosestProbe(arm.side, 'hand');
-  if (gap > -TOLERATED_DEPTH && gap < TOLERATED_DEPTH / 2) return solution;
-  hand.position.addScaledVector(normal, -gap - TOLERATED_DEPTH / 2);
-  return restHand();
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    const { gap } = stage.findClosestProbe(arm.side, 'hand');
+    if (gap > -TOLERATED_DEPTH && gap < TOLERATED_DEPTH / 2) break;
+    hand.position.addScaledVector(normal, -gap - TOLERATED_DEPTH / 2);
+    solution = restHand();
+  }
+  return solution;
 }

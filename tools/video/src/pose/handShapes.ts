@@ -9,7 +9,7 @@ export const HAND_SHAPES = {
   flat: createCurls([-28, -6, -6], [-10, -8, -6]),
   cupped: createCurls([-28, -4, 0], [12, 18, 10]),
   squeezing: createCurls([-22, 0, 5], [20, 40, 24]),
-  fist: createCurls([0, 25, 40], [62, 85, 50]),
+  fist: createCurls([0, 25, 50], [62, 85, 50]),
 } satisfies Record<string, FingerCurls>;
 
 export type HandShape = keyof typeof HAND_SHAPES;

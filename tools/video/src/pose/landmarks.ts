@@ -33,7 +33,10 @@ export const LANDMARKS = {
   oppositeThigh: { bone: 'upperleg02.R', point: [-13, -20, 12], normal: [-0.2, 0, 1], fingers: [-1, -0.6, 0], elbow: [0.8, -0.4, 0.2] },
   knee: { bone: 'upperleg02.L', point: [13, -26, 11.5], normal: [0.1, -0.1, 1], fingers: [0, -1, 0], elbow: [0.6, -0.4, -1] },
   shin: { bone: 'lowerleg01.L', point: [16, -48, 6.5], normal: [0.5, 0, 1], fingers: [0, -1, 0], elbow: [1, 0, -0.6] },
-  oppositeShin: { bone: 'lowerleg01.R', point: [-11, -48, 6], normal: [0.8, 0, 0.7], fingers: [-0.7, -0.3, 1], elbow: [1, -0.5, -0.3] },
+  outerKnee: { bone: 'lowerleg01.L', point: [18, -40, 5], normal: [1, 0, 0.55], fingers: [-0.5, -0.3, 1], elbow: [1, -0.7, 0] },
+  oppositeInnerKnee: { bone: 'lowerleg01.R', point: [-9.5, -39, 6], normal: [1, 0, 0.5], fingers: [-0.5, -0.3, 1], elbow: [1, -0.7, 0] },
+  innerShin: { bone: 'lowerleg01.L', point: [9, -48, 3], normal: [-1, 0, 0], fingers: [0, -0.5, 1], elbow: [0.8, -0.5, -0.6] },
+  oppositeInnerShin: { bone: 'lowerleg01.R', point: [-11, -48, 2.5], normal: [1, 0, 0], fingers: [0, 0.2, 1], elbow: [0.8, -0.5, -0.6] },
   seat: { point: [23, 45, 2], normal: [0, 1, 0], fingers: [0.4, 0, 1], elbow: [0.4, 0, -1] },
   /** Measured from the surface of a wall in front. */
   wall: { point: [19, 124, 0], normal: [0, 0, -1], fingers: [0, 1, 0], elbow: [0.6, -1, -0.2] },

@@ -100,7 +100,7 @@ export interface TouchingArm {
   readonly touch: LandmarkName;
   /** Centimetres from the landmark; the hand still settles on the surface. */
   readonly shift?: Vec3;
-  readonly contact?: 'palm' | 'fingertips' | 'back';
+  readonly contact?: 'palm' | 'fingertips';
   readonly fingers?: Vec3;
   readonly elbow?: Vec3;
   /** Degrees by which the heel of the hand lifts off the surface. */

@@ -28,7 +28,10 @@ const BACKGROUND_PIXEL = parsePixel('#E2F6D5');
 const DISC_PIXEL = parsePixel('#F1FBEA');
 const FLOOR_PIXEL = parsePixel('#CDE8BB');
 const OUTLINE_PIXEL = parsePixel('#B4E595');
-const FLOOR = { centre: new Vector3(0, 0, 10), radius: 62 };
+const FLOORS = {
+  seated: { centre: new Vector3(0, 0, 22), radius: 68 },
+  standing: { centre: new Vector3(0, 0, 10), radius: 62 },
+};
 
 function prepareParts({ rig: { figure }, clip }: Animation, { viewMatrix }: Framing) {
   return [figure.shirt, figure.skin, figure.trousers, ...figure.details].map((part) => ({
@@ -107,10 +110,11 @@ export class Renderer {
 
   private drawBackground(): void {
     const { raster, framing } = this;
+    const { centre, radius } = FLOORS[this.animation.clip.position];
     const floorEdge = listFractions(37).map((turn) => {
       const point = getOrbitDirection(turn * 360, 0)
-        .multiplyScalar(FLOOR.radius)
-        .add(FLOOR.centre);
+        .multiplyScalar(radius)
+        .add(centre);
       return toFramePoint(framing, projectPoint(framing.viewMatrix, point));
     });
     const floor = new Box2().setFromPoints(floorEdge);

@@ -20,6 +20,7 @@ export class Hand {
   readonly restFingers: Vector3;
   readonly restPalm: Vector3;
   readonly restPalmCentre: Vector3;
+  private readonly restThumbFold: Vector3;
 
   constructor(skeleton: Skeleton, side: Side) {
     const length = skeleton.getRestSegment('wrist.L', 'finger3-1.L', side);
@@ -30,6 +31,7 @@ export class Hand {
     );
     this.restFingers = length.clone().normalize();
     this.restPalm = getPerpendicular(length, width).multiplyScalar(getSideSign(side));
+    this.restThumbFold = width.normalize().negate().addScaledVector(this.restPalm, 0.25);
     this.restPalmCentre = this.wrist.restHead
       .clone()
       .addScaledVector(length, 0.65)
@@ -44,9 +46,9 @@ export class Hand {
   curlPhalanx(index: number, degrees: number): void {
     const bone = this.phalanges[index];
     const direction = bone.restTail.clone().sub(bone.restHead);
-    bone.localRotation.copy(
-      createAxisRotation(getPerpendicular(direction, this.restPalm), degrees),
-    );
+    // The thumb's outer joints fold across the palm, not toward it.
+    const target = index > 0 && index < JOINTS_PER_DIGIT ? this.restThumbFold : this.restPalm;
+    bone.localRotation.copy(createAxisRotation(getPerpendicular(direction, target), degrees));
     if (index % JOINTS_PER_DIGIT === 0) {
       // The rest pose spreads the digits, so each is drawn toward the middle finger.
       const closing = createSwing(
