@@ -2,10 +2,14 @@ import { Button } from '@/components/Button';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import { getProgram, RECOMMENDED_PROGRAM_ID } from '@/content/programs';
 import { deleteAllData } from '@/state/deleteAllData';
+import { enrollInProgram } from '@/state/enrollments';
 import { requestSubscription, saveSubscription, useProStatus } from '@/state/entitlement';
 import { goBack } from '@/state/navigation';
 import { useAsyncAction } from '@/state/useAsyncAction';
+import { writeUserData } from '@/state/userData';
+import { upsertEnrollment } from '@/storage/enrollments';
 
 import { useStoreAccount } from './useStoreAccount';
 import { devBilling } from '../standIns/devBilling';
@@ -37,6 +41,12 @@ async function simulateReinstall(): Promise<void> {
   await deleteAllData();
 }
 
+async function jumpToLastFreeDay(): Promise<void> {
+  const { id, freeDays } = getProgram(RECOMMENDED_PROGRAM_ID);
+  const enrollment = await enrollInProgram(id);
+  await writeUserData((db) => upsertEnrollment(db, { ...enrollment, currentDay: freeDays }));
+}
+
 export function BillingSection() {
   const { outcome } = useStoreAccount();
   const proStatus = useProStatus();
@@ -59,6 +69,7 @@ export function BillingSection() {
       <ActionButton label="Buy the monthly plan" action={buyMonthlyPlan} />
       <ActionButton label="Expire the subscription" action={expireSubscription} />
       <ActionButton label="Simulate a reinstall" action={simulateReinstall} />
+      <ActionButton label="Jump to the last free day" action={jumpToLastFreeDay} />
     </>
   );
 }

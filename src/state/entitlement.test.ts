@@ -73,8 +73,10 @@ describe('a subscriber', () => {
   });
 
   test('with a stale cache regains access once online', async () => {
-    services.billing.restore.mockRejectedValueOnce(new BillingError('offline'));
+    const subscription = await services.billing.restore();
+    services.billing.restore.mockRejectedValue(new BillingError('offline'));
     await returnToForeground(8 * millisecondsInDay);
+    services.billing.restore.mockResolvedValue(subscription);
     expect(await checkAccess(PAID_TARGET)).toBe('allowed');
   });
 
@@ -94,6 +96,14 @@ describe('a subscriber', () => {
   ])('who cancelled, %i ms from expiresAt, gets access "%s"', async (offsetMs, expected) => {
     jest.setSystemTime(LAUNCH_TIME + PERIOD_MS + offsetMs);
     expect(await checkAccess(PAID_TARGET)).toBe(expected);
+  });
+
+  test('whose period ends while the app is open gets the renewal with no action', async () => {
+    await returnToForeground(PERIOD_MS - 1000);
+    const renewal = { productId: 'monthly', expiresAt: LAUNCH_TIME + 2 * PERIOD_MS };
+    services.billing.restore.mockResolvedValue(renewal);
+    await advanceTime(1000);
+    expect(useEntitlement.getState()).toMatchObject(renewal);
   });
 
   test('loses Pro before expiresAt when the store has no subscription', async () => {

@@ -23,12 +23,16 @@ export function SubscriptionOffer({ billing }: { billing: Billing }) {
 
   const footer = (
     <>
-      <Button
-        label={t('paywall.subscribe')}
-        loading={purchase.isPending}
-        disabled={isPending || !selectedPlan}
-        onPress={() => selectedPlan && purchase.run(selectedPlan.productId)}
-      />
+      {query.status === 'error' ? (
+        <Button icon="refresh" label={t('common.retry')} onPress={query.retry} />
+      ) : (
+        <Button
+          label={t('paywall.subscribe')}
+          loading={purchase.isPending}
+          disabled={isPending || !selectedPlan}
+          onPress={() => selectedPlan && purchase.run(selectedPlan.productId)}
+        />
+      )}
       <Button
         variant="secondary"
         label={t('paywall.restore')}
@@ -47,7 +51,6 @@ export function SubscriptionOffer({ billing }: { billing: Billing }) {
           variant="error"
           title={t('paywall.plansFailed')}
           message={t(`paywall.errors.${query.code}`)}
-          action={{ label: t('common.retry'), onPress: query.retry }}
         />
       )}
       {query.status === 'ready' && (
