@@ -6,10 +6,13 @@ import { ROUTINE_LIMITS, type Routine } from './routine';
 const { nameLength, itemCount, restSeconds } = ROUTINE_LIMITS;
 
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+/** Pasted text can contain line breaks, and SQLite would truncate a name at a NUL. */
+const CONTROL_CHARACTERS = /\p{Cc}+/gu;
 
 /** The length is in code points, so that an emoji or a decomposed accent does not count twice. */
 export const routineNameSchema = z
   .string()
+  .overwrite((name) => name.replace(CONTROL_CHARACTERS, ' '))
   .trim()
   .normalize()
   .refine((name) => VISIBLE_CHARACTER.test(name) && [...name].length <= nameLength);

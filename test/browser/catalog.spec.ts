@@ -24,11 +24,12 @@ test('the selection survives searching, filtering and a search with no results',
 
   await page.getByRole('radio', { name: 'Back relief' }).click();
   await expect(page.getByRole('heading', { name: 'No exercises found' })).toBeVisible();
-  await getButton(page, 'Show all exercises').click();
+  await getButton(page, 'Search all categories').click();
+  await expect(getExerciseCheckbox(page, 'Chin tuck')).toBeChecked();
 
+  await getButton(page, 'Clear search').click();
   await expect(getExerciseCheckbox(page, 'Head turn')).toBeChecked();
   await page.getByRole('radio', { name: 'Posture' }).click();
-  await expect(getExerciseCheckbox(page, 'Chin tuck')).toBeChecked();
   await expect(getExerciseCheckbox(page, 'Head turn')).toBeHidden();
   await expect(getButton(page, 'Quick workout · 2 exercises')).toBeVisible();
 });

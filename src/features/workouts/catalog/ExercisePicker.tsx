@@ -48,19 +48,16 @@ export function ExercisePicker({
     () => createSearch(EXERCISES, (exercise) => getSearchText(exercise, t)),
     [t],
   );
-  const exercises = useMemo(
-    () => searchExercises(query).filter((exercise) => !category || exercise.category === category),
-    [searchExercises, query, category],
-  );
+  const matches = useMemo(() => searchExercises(query), [searchExercises, query]);
+  const exercises = matches.filter((exercise) => !category || exercise.category === category);
+  const noResultsAction =
+    matches.length > 0
+      ? { label: t('catalog.searchAllCategories'), onPress: () => setCategory(null) }
+      : { label: t('kit.clearSearch'), onPress: () => setQuery('') };
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, category]);
-
-  function clearFilters() {
-    setQuery('');
-    setCategory(null);
-  }
 
   return (
     <InnerScreen
@@ -103,14 +100,14 @@ export function ExercisePicker({
               onOpenDetails={onOpenDetails}
             />
           )}
-          ListEmptyComponent={<NoResults onShowAll={clearFilters} />}
+          ListEmptyComponent={<NoResults action={noResultsAction} />}
         />
       )}
     />
   );
 }
 
-function NoResults({ onShowAll }: { onShowAll: () => void }) {
+function NoResults({ action }: { action: ButtonAction }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -118,7 +115,7 @@ function NoResults({ onShowAll }: { onShowAll: () => void }) {
       icon="search-off"
       title={t('catalog.noResultsTitle')}
       message={t('catalog.noResultsBody')}
-      action={{ label: t('catalog.showAll'), onPress: onShowAll }}
+      action={action}
     />
   );
 }

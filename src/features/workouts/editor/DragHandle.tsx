@@ -12,15 +12,22 @@ interface DragHandleProps {
   title: string;
   onMoveBy: (offset: number) => void;
   onRemove: () => void;
+  /** Called for Enter, the space bar and a screen reader's double tap. */
+  onActivate: () => void;
 }
 
 /** Also moves and removes its row by screen-reader actions, the arrow keys and Delete. */
-export function DragHandle({ title, onMoveBy, onRemove }: DragHandleProps) {
+export function DragHandle({ title, onMoveBy, onRemove, onActivate }: DragHandleProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const moveUp = () => onMoveBy(-1);
   const moveDown = () => onMoveBy(1);
-  const actionHandlers: Record<string, () => void> = { moveUp, moveDown, remove: onRemove };
+  const actionHandlers: Record<string, () => void> = {
+    moveUp,
+    moveDown,
+    remove: onRemove,
+    activate: onActivate,
+  };
 
   return (
     <Sortable.Handle>
@@ -29,9 +36,18 @@ export function DragHandle({ title, onMoveBy, onRemove }: DragHandleProps) {
         role="button"
         tabIndex={0}
         aria-label={t('builder.reorder', { title })}
-        accessibilityActions={ACTION_NAMES.map((name) => ({ name, label: t(`builder.${name}`) }))}
+        accessibilityActions={[
+          { name: 'activate' },
+          ...ACTION_NAMES.map((name) => ({ name, label: t(`builder.${name}`) })),
+        ]}
         onAccessibilityAction={({ nativeEvent }) => actionHandlers[nativeEvent.actionName]?.()}
-        {...getKeyboardProps({ ArrowUp: moveUp, ArrowDown: moveDown, Delete: onRemove })}
+        {...getKeyboardProps({
+          ArrowUp: moveUp,
+          ArrowDown: moveDown,
+          Delete: onRemove,
+          Enter: onActivate,
+          ' ': onActivate,
+        })}
         style={styles.handle}
       >
         <Icon name="drag-indicator" tone="quiet" />

@@ -42,6 +42,7 @@ export const ItemRow = memo(function ItemRow({
   const { titleKey, bilateral } = getExercise(exerciseId);
   const title = t(titleKey);
   const removeItem = () => actions.removeItem(itemKey);
+  const openOptions = () => onOpenOptions(itemKey);
 
   return (
     <SwipeToRemove onRemove={removeItem}>
@@ -68,12 +69,13 @@ export const ItemRow = memo(function ItemRow({
           icon="more-horiz"
           variant="plain"
           label={t('builder.options', { title })}
-          onPress={() => onOpenOptions(itemKey)}
+          onPress={openOptions}
         />
         <DragHandle
           title={title}
           onMoveBy={(offset) => actions.moveItem(itemKey, offset)}
           onRemove={removeItem}
+          onActivate={openOptions}
         />
       </View>
     </SwipeToRemove>

@@ -46,6 +46,10 @@ it.each([
   expect(error.issues.map(({ path }) => path.join('.'))).toEqual([expectedPath]);
 });
 
+it.each(['Desk\u0000break', 'Desk\r\nbreak'])('replaces the control characters in %j', (name) => {
+  expect(routineDraftSchema.parse(buildDraft({ name })).name).toBe('Desk break');
+});
+
 it('accepts a quick workout with no name', () => {
   expect(quickDraftSchema.safeParse(buildDraft({ name: '' })).error).toBeUndefined();
 });
