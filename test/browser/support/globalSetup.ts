@@ -1,9 +1,13 @@
 import { startStaticServer } from '../../../tools/staticServer';
 
-/** Serves the dev entry's export, unless APP_URL names a running server. */
-export default async function serveDevExport() {
-  if (process.env.APP_URL) return undefined;
-  const { url, server } = await startStaticServer('dev/dist');
-  process.env.APP_URL = url;
-  return () => void server.close();
+/** Serves both exports. APP_URL, if it is set, names a running dev server to test instead. */
+export default async function serveExports() {
+  const devExport = await startStaticServer('dev/dist');
+  const releaseExport = await startStaticServer('dist');
+  process.env.APP_URL ??= devExport.url;
+  process.env.RELEASE_URL = releaseExport.url;
+  return () => {
+    devExport.server.close();
+    releaseExport.server.close();
+  };
 }
