@@ -68,8 +68,8 @@ function LogPainForm({ initialPain }: { initialPain: number | null }) {
       {pain !== null && pain >= SEVERE_PAIN && (
         <Notice
           variant="warning"
-          title={t('player.hurtsTitle')}
-          message={t('player.hurtsAdvice')}
+          title={t('onboarding.stopTitle')}
+          message={t('onboarding.stopBody')}
         />
       )}
     </InnerScreen>
