@@ -1,9 +1,8 @@
 import '@expo/metro-runtime';
 
-import { ctx } from 'expo-router/_ctx';
-
 import { registerApp } from '@/features/shell/registerApp';
 
+import { routeContext } from './platform/routeContext';
 import { platformServices } from './platform/services';
 
-registerApp(platformServices, ctx);
+registerApp(platformServices, routeContext);

@@ -1,0 +1,1 @@
+export { ctx as routeContext } from 'expo-router/_ctx';
