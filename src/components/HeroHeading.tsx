@@ -4,7 +4,7 @@ import { ExercisePoster } from './ExercisePoster';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 /** Widths in points at 100% text. Below them the poster shrinks, then gives way to the text. */
 const LARGE_POSTER_MIN_WIDTH = 360;
@@ -30,7 +30,8 @@ export function HeroHeading({
 }: HeroHeadingProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isWide = width / fontScale >= LARGE_POSTER_MIN_WIDTH;
   return (
     <View style={styles.heading}>

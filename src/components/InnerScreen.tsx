@@ -5,13 +5,14 @@ import { useTranslation } from '@/i18n';
 import { createStyles } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { getColumnStyle, Screen } from './Screen';
+import { PinnedView } from './PinnedView';
+import { getColumnStyle, Screen, type ScreenProps } from './Screen';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Text } from './Text';
 
 const BACK_ICONS = { back: 'arrow-back', close: 'close' } as const;
 
-export interface InnerScreenProps extends ScreenBodyProps {
+export interface InnerScreenProps extends ScreenBodyProps, Pick<ScreenProps, 'role' | 'testID'> {
   title?: string;
   onBack?: () => void;
   backKind?: keyof typeof BACK_ICONS;
@@ -20,7 +21,6 @@ export interface InnerScreenProps extends ScreenBodyProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  testID?: string;
 }
 
 export function InnerScreen({
@@ -30,15 +30,17 @@ export function InnerScreen({
   trailing,
   header,
   footer,
+  role,
   testID,
   ...bodyProps
 }: InnerScreenProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const hasBarContent = Boolean(title ?? onBack ?? trailing);
 
   return (
-    <Screen testID={testID}>
-      <View style={[styles.column, styles.bar]}>
+    <Screen role={role} testID={testID} onAccessibilityEscape={onBack}>
+      <PinnedView style={[styles.column, styles.bar, hasBarContent && styles.filledBar]}>
         <View style={styles.barSide}>
           {onBack && (
             <IconButton icon={BACK_ICONS[backKind]} label={t(`kit.${backKind}`)} onPress={onBack} />
@@ -52,10 +54,10 @@ export function InnerScreen({
           ) : null}
         </View>
         <View style={styles.barSide}>{trailing}</View>
-      </View>
-      {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+      </PinnedView>
+      {header ? <PinnedView style={[styles.column, styles.header]}>{header}</PinnedView> : null}
       <ScreenBody {...bodyProps} />
-      {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      {footer ? <PinnedView style={[styles.column, styles.footer]}>{footer}</PinnedView> : null}
     </Screen>
   );
 }
@@ -70,12 +72,12 @@ const useStyles = createStyles((theme) => {
       gap: spacing.sm,
       paddingVertical: spacing.sm,
     },
+    filledBar: { minHeight: sizes.touchTarget + 2 * spacing.sm },
     barSide: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
       minWidth: sizes.touchTarget,
-      minHeight: sizes.touchTarget,
     },
     title: { flex: 1 },
     header: { gap: spacing.xs, paddingTop: spacing.xs },

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { createStyles, getTextStyle, useFillColor, useTheme } from '@/theme';
+import { createStyles, getTextStyle, useFillColor, useMaxFontScale, useTheme } from '@/theme';
 
 import { getWebProps } from './webProps';
 
@@ -17,13 +17,15 @@ export function Input({ invalid = false, onFocus, onBlur, style, ...inputProps }
   const { colors, scheme } = useTheme();
   const { language, isRtl } = useTranslation();
   const backgroundColor = useFillColor();
+  const maxScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   // A line height pushes the text of a single-line input off centre on iOS.
-  const { lineHeight, ...fontStyle } = getTextStyle('body', language);
+  const { lineHeight, ...fontStyle } = getTextStyle('body', language, maxScale);
 
   return (
     <TextInput
       placeholderTextColor={colors.textQuiet}
+      maxFontSizeMultiplier={maxScale}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
       {...getWebProps({ 'aria-invalid': invalid })}

@@ -36,6 +36,7 @@ export function LanguagePicker({ label, value, deviceLanguage, onChange }: Langu
           role="radio"
           title={LANGUAGE_NAMES[language]}
           titleLanguage={language}
+          accessibilityLanguage={language}
           selected={value === language}
           onPress={() => onChange(language)}
         />

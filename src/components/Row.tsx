@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-import { createStyles, SurfaceContext, useFillColor, useSurface, useTheme } from '@/theme';
+import {
+  createStyles,
+  SurfaceContext,
+  useFillColor,
+  useFontScale,
+  useSurface,
+  useTheme,
+} from '@/theme';
 
 import { Checkbox } from './Checkbox';
 import { Icon, type IconName } from './Icon';
@@ -54,7 +61,7 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const fillStyle = { backgroundColor: useFillColor() };
-  const minTitleWidth = useTheme().sizes.minLabelWidth * useWindowDimensions().fontScale;
+  const minTitleWidth = useTheme().sizes.minLabelWidth * useFontScale();
   const parentSurface = useSurface();
   const isCard = variant === 'card';
   const restingSurface = isCard ? 'card' : parentSurface;

@@ -36,3 +36,14 @@ it('does not report an unchanged value', () => {
   fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 7);
   expect(onChange).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['increment', [[8]], 7],
+  ['decrement', [[6]], 7],
+  ['increment', [], 10],
+  ['decrement', [], 0],
+])("a screen reader's %s reports %j from %i", (actionName, expectedCalls, value) => {
+  const onChange = renderSlider(value);
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+  expect(onChange.mock.calls).toEqual(expectedCalls);
+});

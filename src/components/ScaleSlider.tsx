@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 
+import { Adjustable } from './Adjustable';
 import { Card } from './Card';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
-import { getKeyboardProps, getWebProps } from './webProps';
+import { getWebProps } from './webProps';
 
-const MIN_VALUE = 0;
 const MAX_VALUE = 10;
 const UNSET_POSITION = 5;
 
@@ -39,16 +39,15 @@ export function ScaleSlider({
   const isSet = value !== null;
   const position = value ?? UNSET_POSITION;
   const valueText = isSet ? format.number(value) : t('kit.notSet');
-  const rightwardStep = isRtl ? -1 : 1;
 
   function selectValue(candidate: number) {
-    const nextValue = Math.min(MAX_VALUE, Math.max(MIN_VALUE, Math.round(candidate)));
+    const nextValue = Math.round(candidate);
     if (nextValue !== value) onChange(nextValue);
   }
 
   return (
     <Card>
-      <View style={[styles.line, styles.header]}>
+      <View aria-hidden style={[styles.line, styles.header]}>
         <Text variant="bodyStrong">{label}</Text>
         <Text
           variant={isSet ? 'headline' : 'bodySmall'}
@@ -60,44 +59,35 @@ export function ScaleSlider({
           {valueText}
         </Text>
       </View>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        testID={testID}
+      {/* The native slider has no name of its own, and speaks its value as a percentage. */}
+      <Adjustable
+        label={label}
         value={position}
-        minimumValue={MIN_VALUE}
-        maximumValue={MAX_VALUE}
-        step={1}
-        tapToSeek
-        onValueChange={selectValue}
-        // A tap on the resting thumb changes nothing, so only this event reports it.
-        onSlidingComplete={selectValue}
-        minimumTrackTintColor={isSet ? colors.primary : colors.track}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={isSet ? colors.primary : colors.textQuiet}
-        style={styles.slider}
-        {...getWebProps({
-          tabIndex: 0,
-          'aria-valuemin': MIN_VALUE,
-          'aria-valuemax': MAX_VALUE,
-          'aria-valuenow': position,
-          'aria-valuetext': valueText,
-          // Phones mirror the slider themselves; a browser mirrors the drawing but not the pointer.
-          inverted: isRtl,
-          trackHeight: sizes.track,
-          thumbStyle: styles.thumb,
-        })}
-        {...getKeyboardProps({
-          ArrowRight: () => selectValue(position + rightwardStep),
-          ArrowLeft: () => selectValue(position - rightwardStep),
-          ArrowUp: () => selectValue(position + 1),
-          ArrowDown: () => selectValue(position - 1),
-          Home: () => selectValue(MIN_VALUE),
-          End: () => selectValue(MAX_VALUE),
-          Enter: () => selectValue(position),
-          ' ': () => selectValue(position),
-        })}
-      />
+        max={MAX_VALUE}
+        valueText={valueText}
+        onChange={selectValue}
+        testID={testID}
+      >
+        <Slider
+          value={position}
+          maximumValue={MAX_VALUE}
+          step={1}
+          tapToSeek
+          onValueChange={selectValue}
+          // A tap on the resting thumb changes nothing, so only this event reports it.
+          onSlidingComplete={selectValue}
+          minimumTrackTintColor={isSet ? colors.primary : colors.track}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={isSet ? colors.primary : colors.textQuiet}
+          style={styles.slider}
+          {...getWebProps({
+            // Phones mirror the slider themselves; a browser mirrors the drawing but not the pointer.
+            inverted: isRtl,
+            trackHeight: sizes.track,
+            thumbStyle: styles.thumb,
+          })}
+        />
+      </Adjustable>
       <View style={styles.footer}>
         <View style={styles.line}>
           <Text variant="bodySmall" tone="quiet">

@@ -3,14 +3,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, type Theme } from '@/theme';
 
-export interface ScreenProps extends Pick<ViewProps, 'children' | 'testID'> {
+import { useScreenFocus } from './useScreenFocus';
+
+export interface ScreenProps extends Pick<
+  ViewProps,
+  'children' | 'testID' | 'onAccessibilityEscape' | 'onMagicTap'
+> {
   /** False where a tab bar below the screen already clears the home indicator. */
   insetBottom?: boolean;
+  /** 'none' inside a modal, where the screen behind is still the main landmark. */
+  role?: 'main' | 'none';
 }
 
 /** The root of every screen: background, safe areas and keyboard avoidance. */
-export function Screen({ insetBottom = true, children, testID }: ScreenProps) {
+export function Screen({ insetBottom = true, role = 'main', children, ...viewProps }: ScreenProps) {
   const styles = useStyles();
+  const focusProps = useScreenFocus();
   const insets = useSafeAreaInsets();
   const paddingBottom = insetBottom ? insets.bottom : 0;
   const paddingHorizontal = Math.max(insets.left, insets.right);
@@ -24,8 +32,9 @@ export function Screen({ insetBottom = true, children, testID }: ScreenProps) {
       style={styles.screen}
     >
       <View
-        role="main"
-        testID={testID}
+        role={role}
+        {...focusProps}
+        {...viewProps}
         style={[styles.screen, { paddingTop: insets.top, paddingBottom, paddingHorizontal }]}
       >
         {children}
@@ -45,5 +54,6 @@ export function getColumnStyle({ sizes, spacing }: Theme): ViewStyle {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.screen },
+  // A browser would draw its focus ring around the whole screen.
+  screen: { flex: 1, backgroundColor: colors.screen, outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -19,6 +19,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const hasQuery = inputProps.value !== '';
 
   function clearQuery() {
     inputProps.onChangeText('');
@@ -35,13 +36,13 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, hasQuery && styles.clearableInput]}
         {...inputProps}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" tone="quiet" />
       </View>
-      {inputProps.value !== '' && (
+      {hasQuery && (
         <IconButton
           icon="close"
           variant="plain"
@@ -56,7 +57,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   field: { justifyContent: 'center' },
-  input: { paddingHorizontal: spacing.xxxl, borderRadius: radii.pill },
+  input: { paddingStart: spacing.xxxl, borderRadius: radii.pill },
+  clearableInput: { paddingEnd: spacing.xxxl },
   searchIcon: { position: 'absolute', start: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', end: spacing.xxs },
 }));

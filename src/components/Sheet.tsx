@@ -3,9 +3,11 @@ import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
-import { createStyles, SurfaceContext, useTheme } from '@/theme';
+import { createStyles, MaxFontScaleContext, SurfaceContext, useTheme } from '@/theme';
 
+import { getDirectionProps } from './directionProps';
 import { IconButton } from './IconButton';
+import { PinnedView } from './PinnedView';
 import { Text } from './Text';
 import { useTransitionValue } from './useTransitionValue';
 import { getWebProps } from './webProps';
@@ -33,7 +35,9 @@ export function Sheet({ visible, ...panelProps }: SheetProps) {
       onRequestClose={panelProps.onClose}
     >
       <SurfaceContext value="sheet">
-        <SheetPanel {...panelProps} />
+        <MaxFontScaleContext value={Infinity}>
+          <SheetPanel {...panelProps} />
+        </MaxFontScaleContext>
       </SurfaceContext>
     </Modal>
   );
@@ -51,9 +55,9 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
     paddingBottom: Math.max(insets.bottom, spacing.xl),
   };
 
-  // In a browser the modal is outside the root view, so it does not inherit `dir`.
+  // A modal is presented outside the root view, so it sets its own direction.
   return (
-    <View style={styles.fill} {...getWebProps({ dir: isRtl ? 'rtl' : 'ltr' })}>
+    <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.fill)}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
         onStartShouldSetResponder={() => true}
@@ -66,12 +70,12 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
             onAccessibilityEscape={onClose}
             style={[styles.panel, { transform: [{ translateY }] }]}
           >
-            <View style={styles.header}>
+            <PinnedView style={styles.header}>
               <Text variant="headline" heading style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-            </View>
+            </PinnedView>
             {children ? (
               <ScrollView
                 alwaysBounceVertical={false}
@@ -82,7 +86,7 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
                 {children}
               </ScrollView>
             ) : null}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <PinnedView style={styles.footer}>{footer}</PinnedView> : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

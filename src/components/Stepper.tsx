@@ -35,12 +35,14 @@ export function Stepper({
   const styles = useStyles();
   const { t, format } = useTranslation();
   const backgroundColor = useFillColor();
+  const text = valueText ?? format.number(value);
 
   function changeBy(delta: number) {
     const nextValue = Number((value + delta).toPrecision(SIGNIFICANT_DIGITS));
     onChange(Math.min(max, Math.max(min, nextValue)));
   }
 
+  // VoiceOver has no live regions, but speaks a button's new value after a press.
   return (
     <View
       role="group"
@@ -51,15 +53,17 @@ export function Stepper({
       <IconButton
         icon="remove"
         label={t('kit.decrease', { name: label })}
+        accessibilityValue={{ text }}
         disabled={value <= min}
         onPress={() => changeBy(-step)}
       />
       <Text variant="bodyStrong" align="center" tabular aria-live="polite" style={styles.value}>
-        {valueText ?? format.number(value)}
+        {text}
       </Text>
       <IconButton
         icon="add"
         label={t('kit.increase', { name: label })}
+        accessibilityValue={{ text }}
         disabled={value >= max}
         onPress={() => changeBy(step)}
       />

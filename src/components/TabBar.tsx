@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme';
@@ -9,6 +9,11 @@ import { Touchable } from './Touchable';
 
 // Three labels share one line. iOS shows a larger copy on long press.
 const MAX_LABEL_SCALE = 1.3;
+// VoiceOver has no tab role. It speaks a button inside a tab bar as "tab, 1 of 3".
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
 
 export interface TabBarProps<Key> {
   items: readonly { key: Key; label: string; icon: IconName }[];
@@ -22,13 +27,13 @@ export function TabBar<Key extends string>({ items, selected, onSelect }: TabBar
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={ROLES.bar} style={styles.tabs}>
         {items.map(({ key, label, icon }) => {
           const isSelected = key === selected;
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={ROLES.tab}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

@@ -7,7 +7,14 @@ import {
 } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { getMaxFontScale, getTextStyle, useToneColor, type TextVariant, type Tone } from '@/theme';
+import {
+  getMaxFontScale,
+  getTextStyle,
+  useMaxFontScale,
+  useToneColor,
+  type TextVariant,
+  type Tone,
+} from '@/theme';
 
 import { getWebProps } from './webProps';
 
@@ -36,21 +43,26 @@ export function Text({
   heading = false,
   ltr = false,
   language,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }: TextProps) {
   const { language: interfaceLanguage, isRtl } = useTranslation();
+  const textLanguage = language ?? interfaceLanguage;
+  const maxScale = useMaxFontScale(maxFontSizeMultiplier);
   const color = useToneColor(tone);
   const headingLevel = heading === true ? 2 : heading || undefined;
 
   return (
     <NativeText
       role={headingLevel && 'heading'}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxScale}
+      accessibilityLanguage={textLanguage}
+      lineBreakStrategyIOS="hangul-word"
       {...getWebProps({ 'aria-level': headingLevel, lang: language })}
       {...textProps}
       style={[
-        getTextStyle(variant, language ?? interfaceLanguage),
+        getTextStyle(variant, textLanguage, maxScale),
         tabular ? styles.tabular : styles.wrapping,
         {
           color,

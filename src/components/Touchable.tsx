@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { createStyles, useToneColor } from '@/theme';
 
 import { getKeyboardProps } from './webProps';
@@ -30,6 +31,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps) {
   const styles = useStyles();
+  const { language } = useTranslation();
   const outlineColor = useToneColor('primary');
   // react-native-web binds the space bar for buttons only.
   const needsSpaceKey = role !== 'button' && role !== 'link' && !disabled;
@@ -37,6 +39,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      accessibilityLanguage={language}
       disabled={disabled}
       onPress={() => onPress?.()}
       {...(needsSpaceKey && getKeyboardProps({ ' ': onPress }))}

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { orderWeekdays, type Weekday } from '@/domain/localDate';
 import { toggleWeekday } from '@/domain/reminders';
 import { useTranslation } from '@/i18n';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,7 +23,8 @@ export function WeekdayPicker({ label, value, firstWeekday, onChange }: WeekdayP
   const styles = useStyles();
   const { sizes } = useTheme();
   const { format } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isWrapped = width / fontScale < SINGLE_LINE_MIN_WIDTH;
   return (
     <View role="group" aria-label={label} style={styles.week}>

@@ -1,6 +1,8 @@
 export type { ColorName, Colors } from './colors';
 export { createStyles } from './createStyles';
 export { FONT_SOURCES } from './fonts';
+export { useFontScale } from './fontScale';
+export { MaxFontScaleContext, useMaxFontScale } from './maxFontScale';
 export { SurfaceContext, useFillColor, useSurface, useToneColor } from './surfaces';
 export type { Surface, Tone } from './surfaces';
 export { ThemeProvider, useReducedMotion, useTheme } from './ThemeProvider';

@@ -1,5 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
+import { STYLE_FONT_SCALE } from './fontScale';
+
 interface TypeSpec {
   readonly weight: 'regular' | 'semibold';
   readonly size: number;
@@ -46,8 +48,15 @@ const SYSTEM_FONT_LINE_RATIOS: Readonly<Record<string, number | undefined>> = {
   'zh-Hans': 1.35,
 };
 
-export function getTextStyle(variant: TextVariant, language: string): TextStyle {
-  const { weight, size, lineHeight, tracking = 0 }: TypeSpec = TYPE_SCALE[variant];
+export function getTextStyle(
+  variant: TextVariant,
+  language: string,
+  maxScale = getMaxFontScale(variant),
+): TextStyle {
+  const { weight, tracking = 0, ...unscaled }: TypeSpec = TYPE_SCALE[variant];
+  const scale = Math.min(STYLE_FONT_SCALE, maxScale ?? Infinity);
+  const size = unscaled.size * scale;
+  const lineHeight = unscaled.lineHeight * scale;
   const lineRatio = SYSTEM_FONT_LINE_RATIOS[language];
   if (lineRatio === undefined) {
     return {

@@ -8,19 +8,19 @@ import { getWebProps } from '@/components/webProps';
 import { DIARY_LIMITS } from '@/domain/diary';
 import { READING_NAMES, type DiaryIssue, type ReadingName } from '@/domain/diarySchema';
 import { useTranslation } from '@/i18n';
-import { createStyles } from '@/theme';
+import { createStyles, useFontScale } from '@/theme';
 
 import type { EntryFieldProps } from './useEntryForm';
 
-/** At 100% text. Fields that would be narrower wrap onto separate lines. */
-const MIN_FIELD_WIDTH = 88;
+/** In points at 100% text. In a narrower window, the fields are stacked. */
+const SINGLE_LINE_MIN_WIDTH = 320;
 
-/** The fields are too narrow for a message each, so the messages go below the row. */
+/** Fields that share a line are too narrow for a message each, so the messages go below it. */
 export function ReadingFields({ control }: EntryFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const isStacked = useWindowDimensions().width / useFontScale() < SINGLE_LINE_MIN_WIDTH;
 
   function getErrorMessage(name: ReadingName): string | undefined {
     const issue = errors[name]?.message as DiaryIssue | undefined;
@@ -32,7 +32,7 @@ export function ReadingFields({ control }: EntryFieldProps) {
       <Text variant="bodySmall" tone="quiet">
         {t('diary.readingsHint')}
       </Text>
-      <View style={styles.fields}>
+      <View style={isStacked ? styles.section : styles.fields}>
         {READING_NAMES.map((name) => (
           <Controller
             key={name}
@@ -48,27 +48,29 @@ export function ReadingFields({ control }: EntryFieldProps) {
                 inputMode="numeric"
                 autoComplete="off"
                 invalid={fieldState.invalid}
+                error={isStacked ? getErrorMessage(name) : undefined}
                 accessibilityHint={getErrorMessage(name)}
-                {...getWebProps({
-                  'aria-describedby': fieldState.invalid ? `${name}-error` : undefined,
-                })}
+                {...(fieldState.invalid &&
+                  !isStacked &&
+                  getWebProps({ 'aria-describedby': `${name}-error` }))}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
-                style={[styles.field, { flexBasis }]}
+                style={!isStacked && styles.field}
               />
             )}
           />
         ))}
       </View>
-      {READING_NAMES.map((name) => (
-        <FieldError key={name} id={`${name}-error`} message={getErrorMessage(name)} />
-      ))}
+      {!isStacked &&
+        READING_NAMES.map((name) => (
+          <FieldError key={name} id={`${name}-error`} message={getErrorMessage(name)} />
+        ))}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   section: { gap: spacing.sm },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flexGrow: 1 },
+  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
 }));

@@ -1,11 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { RATINGS, type Rating } from '@/domain/sessionLog';
 import { useTranslation } from '@/i18n';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 const RATING_ICONS: Readonly<Record<Rating, IconName>> = {
   easy: 'sentiment-very-satisfied',
@@ -25,7 +25,7 @@ export function RatingPicker({ value, onChange }: RatingPickerProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
   const { t } = useTranslation();
-  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   return (
     <>
       <Text variant="subhead" heading style={styles.question}>

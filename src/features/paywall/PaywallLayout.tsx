@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { MAIN_PROGRAMS } from '@/content/programs';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 const UNLOCK_KEYS = [
   'paywall.unlockSessions',
@@ -30,7 +30,8 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <InnerScreen backKind="close" onBack={goBack} footer={footer}>
       <HeroCard>

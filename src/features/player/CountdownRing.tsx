@@ -10,7 +10,7 @@ import { sendPlayerCommand } from '@/state/session/store';
 import { useSettings } from '@/state/settings';
 import { createStyles, useReducedMotion, useTheme } from '@/theme';
 
-import { getRingPercent, getStatusKey } from './ringContent';
+import { getRingPercent, getSpokenSeconds, getStatusKey } from './ringContent';
 import { usePlayer } from './usePlayer';
 
 const REGULAR_MIN_WINDOW = { width: 360, height: 700 };
@@ -23,11 +23,12 @@ export function CountdownRing() {
   const isMotionReduced = useReducedMotion();
   const { width, height } = useWindowDimensions();
   const voiceOn = useSettings((settings) => settings.voiceOn);
-  const { seconds, percent, statusKey, canCut } = usePlayer((player) => ({
+  const { seconds, percent, statusKey, canCut, spokenSeconds } = usePlayer((player) => ({
     seconds: player.phase === 'ended' ? 0 : getRemainingSeconds(player, player.updatedAt),
     percent: getRingPercent(player),
     statusKey: getStatusKey(player, voiceOn),
     canCut: isAnnouncing(player),
+    spokenSeconds: getSpokenSeconds(player),
   }));
   const isRegular = width >= REGULAR_MIN_WINDOW.width && height >= REGULAR_MIN_WINDOW.height;
   const hasMinutes = seconds >= 60;
@@ -44,18 +45,24 @@ export function CountdownRing() {
         tintColor={colors.primary}
         backgroundColor={colors.card}
       />
-      <View accessible role="timer" style={[styles.overlay, styles.content]}>
+      <View
+        accessible
+        role="timer"
+        aria-label={t('common.seconds', { seconds: spokenSeconds })}
+        style={[styles.overlay, styles.content]}
+      >
         <Text
           variant={isRegular && !hasMinutes ? 'display' : 'title'}
           align="center"
           tabular
           ltr
-          allowFontScaling={false}
+          aria-hidden
+          maxFontSizeMultiplier={1}
           testID="player-countdown"
         >
           {hasMinutes ? format.duration(seconds) : format.number(seconds)}
         </Text>
-        <View style={styles.status}>
+        <View aria-hidden style={styles.status}>
           {statusKey === 'player.status.listen' && (
             <Icon name="graphic-eq" size={sizes.iconSmall} tone="quiet" />
           )}

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { ExerciseClip } from '@/components/ExerciseClip';
+import { PinnedView } from '@/components/PinnedView';
 import { getExercise } from '@/content/exercises';
 import { getClipTiming } from '@/domain/player/clipTiming';
 import { getDisplayedStep, getSide } from '@/domain/player/selectors';
@@ -46,12 +47,17 @@ export function PlayerClip() {
       style={styles.clip}
       testID="player-clip"
     >
-      {badgeKey && <Badge variant="hero" label={t(badgeKey)} style={styles.badge} />}
+      {badgeKey && (
+        <PinnedView style={styles.badge}>
+          <Badge variant="hero" label={t(badgeKey)} />
+        </PinnedView>
+      )}
     </ExerciseClip>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  clip: { flex: 1 },
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  // The instruction scrolls before the clip gets too small for its side badge.
+  clip: { flex: 1, minHeight: sizes.posterLarge },
   badge: { position: 'absolute', top: spacing.md, start: spacing.md },
 }));

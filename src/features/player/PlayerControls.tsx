@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { PinnedView } from '@/components/PinnedView';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/i18n';
@@ -35,7 +36,7 @@ export function PlayerControls({ onStop, onPain }: PlayerControlsProps) {
           onPress={() => sendPlayerCommand('skip')}
         />
       </View>
-      <View style={styles.buttons}>
+      <PinnedView style={styles.buttons}>
         {isPaused && (
           <Button
             variant="secondary"
@@ -50,7 +51,7 @@ export function PlayerControls({ onStop, onPain }: PlayerControlsProps) {
           onPress={() => sendPlayerCommand(isPaused ? 'resume' : 'pause')}
           style={styles.mainButton}
         />
-      </View>
+      </PinnedView>
     </>
   );
 }
@@ -77,7 +78,7 @@ function RoundControl({ icon, label, onPress }: RoundControlProps) {
 const useStyles = createStyles(({ radii, spacing }) => ({
   ringRow: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
   roundControl: { flex: 1, alignItems: 'center', gap: spacing.xs, borderRadius: radii.lg },
-  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  painButton: { flexShrink: 1, maxWidth: '45%' },
-  mainButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  painButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  mainButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
 }));

@@ -67,7 +67,10 @@ function SessionView() {
     );
   }
   return (
-    <Screen>
+    <Screen
+      onMagicTap={() => sendPlayerCommand(isPaused ? 'resume' : 'pause')}
+      onAccessibilityEscape={() => openSheet('stop')}
+    >
       <View style={styles.column}>
         <PlayerHeader />
         <PlayerClip />

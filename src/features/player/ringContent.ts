@@ -1,6 +1,11 @@
 import type { TempoPhase } from '@/domain/player/pacing';
 import { getCurrentSegment } from '@/domain/player/schedule';
-import { getSideRemainingMs, getStep, getStepProgress } from '@/domain/player/selectors';
+import {
+  getRemainingSeconds,
+  getSideRemainingMs,
+  getStep,
+  getStepProgress,
+} from '@/domain/player/selectors';
 import type { PlayerState } from '@/domain/player/types';
 import type { MessageKey } from '@/i18n';
 
@@ -42,4 +47,14 @@ export function getRingPercent(player: PlayerState): number {
       ? getStepProgress(player).restMs / (restSeconds * 1000)
       : 1 - getSideRemainingMs(player) / (sideSeconds * 1000);
   return fraction * 100;
+}
+
+/**
+ * The length of the current side or rest, or the time left while paused. A screen reader speaks
+ * each change to the focused element, so a running countdown would talk over the coach.
+ */
+export function getSpokenSeconds(player: PlayerState): number {
+  if (player.pauseReason !== null) return getRemainingSeconds(player, player.updatedAt);
+  const { sideSeconds, restSeconds } = getStep(player);
+  return player.phase === 'rest' ? restSeconds : sideSeconds;
 }

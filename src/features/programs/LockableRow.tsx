@@ -4,7 +4,7 @@ import { IconTile } from '@/components/IconTile';
 import { ProBadge } from '@/components/ProBadge';
 import { Row, type RowProps } from '@/components/Row';
 import { useTranslation } from '@/i18n';
-import { useTheme } from '@/theme';
+import { useFontScale, useTheme } from '@/theme';
 
 /** In points at 100% text. A narrower window shows the lock alone, to leave room for the title. */
 const BADGE_MIN_WIDTH = 360;
@@ -17,7 +17,8 @@ export function LockableRow({ isLocked, ...rowProps }: RowProps & { isLocked: bo
 function ProLock() {
   const { t } = useTranslation();
   const { sizes } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (width / fontScale >= BADGE_MIN_WIDTH) return <ProBadge />;
   return (
     <View role="img" aria-label={t('kit.pro')}>

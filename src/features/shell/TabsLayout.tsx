@@ -1,4 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
 import { TabBar } from '@/components/TabBar';
 import { useTranslation } from '@/i18n';
@@ -11,8 +14,18 @@ const TABS = [
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RouteTabBar {...props} />} />
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <RouteTabBar {...props} />}
+    />
   );
+}
+
+/** Phones detach an inactive tab. A browser only covers it, so the Tab key would still reach it. */
+function TabScene({ children }: { children: ReactNode }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
 }
 
 function RouteTabBar({ state, navigation }: BottomTabBarProps) {

@@ -1,12 +1,12 @@
 import { router, type Href } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { EXERCISES } from '@/content/exercises';
 import { useTranslation } from '@/i18n';
-import { createStyles } from '@/theme';
+import { createStyles, useFontScale } from '@/theme';
 
 /** At 100% text. Tiles that would be narrower wrap onto separate lines. */
 const MIN_TILE_WIDTH = 130;
@@ -36,7 +36,7 @@ interface TileProps {
 
 function Tile({ icon, title, hint, href }: TileProps) {
   const styles = useStyles();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <Card onPress={() => router.navigate(href)} style={[styles.tile, { flexBasis }]}>
       <Icon name={icon} />

@@ -48,12 +48,13 @@ function DayCell({ date, isToday, weekdayStyle }: DayCellProps) {
   const { t, format } = useTranslation();
   const isDone = useUserData(({ recentSessionCounts }) => date in recentSessionCounts);
   const dateLabel = format.date(date, 'weekdayDayMonth');
+  const label = isDone ? t('today.dayDone', { date: dateLabel }) : dateLabel;
   const tone = isToday ? 'onAccent' : 'default';
   return (
     <View
       accessible
       role="img"
-      aria-label={isDone ? t('today.dayDone', { date: dateLabel }) : dateLabel}
+      aria-label={isToday ? format.labels(t('common.today'), label) : label}
       style={[styles.cell, isDone && styles.doneCell, isToday && styles.todayCell]}
     >
       <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>

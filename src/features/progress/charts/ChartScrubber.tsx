@@ -1,11 +1,9 @@
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
-import { getKeyboardProps, getWebProps } from '@/components/webProps';
+import { Adjustable } from '@/components/Adjustable';
 import { useTranslation } from '@/i18n';
 
 import type { BucketSelection } from './useBucketSelection';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartScrubberProps {
   label: string;
@@ -26,7 +24,6 @@ export function ChartScrubber({
   const { isRtl } = useTranslation();
   const { index, selectIndex } = selection;
   const lastIndex = bucketCount - 1;
-  const rightwardStep = isRtl ? -1 : 1;
 
   function selectTouchedBucket({ nativeEvent }: GestureResponderEvent): void {
     const indexFromLeft = Math.floor(nativeEvent.locationX / bucketWidth);
@@ -34,31 +31,16 @@ export function ChartScrubber({
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        selectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+    <Adjustable
+      label={label}
+      value={index}
+      max={lastIndex}
+      valueText={valueText}
+      onChange={selectIndex}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectTouchedBucket}
       onResponderMove={selectTouchedBucket}
       style={StyleSheet.absoluteFill}
-      {...getWebProps({
-        tabIndex: 0,
-        'aria-valuemin': 0,
-        'aria-valuemax': lastIndex,
-        'aria-valuenow': index,
-      })}
-      {...getKeyboardProps({
-        ArrowRight: () => selectIndex(index + rightwardStep),
-        ArrowLeft: () => selectIndex(index - rightwardStep),
-        Home: () => selectIndex(0),
-        End: () => selectIndex(lastIndex),
-      })}
     />
   );
 }

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { InnerScreen, type InnerScreenProps } from '@/components/InnerScreen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { EXERCISES } from '@/content/exercises';
 import type { Category } from '@/domain/exercise';
 import { useTranslation } from '@/i18n';
@@ -21,7 +22,10 @@ const MAX_QUERY_LENGTH = 80;
 /** In screen heights. The default of 21 would keep the whole catalog mounted. */
 const LIST_WINDOW_SIZE = 5;
 
-interface ExercisePickerProps extends Pick<InnerScreenProps, 'title' | 'onBack' | 'backKind'> {
+interface ExercisePickerProps extends Pick<
+  InnerScreenProps,
+  'title' | 'onBack' | 'backKind' | 'role'
+> {
   selectedIds: readonly string[];
   /** Shown once an exercise is selected. */
   action: ButtonAction;
@@ -109,6 +113,7 @@ export function ExercisePicker({
 
 function NoResults({ action }: { action: ButtonAction }) {
   const { t } = useTranslation();
+  useAnnouncement(t('catalog.noResultsTitle'));
   return (
     <EmptyState
       role="alert"

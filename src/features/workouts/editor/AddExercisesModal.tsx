@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { getDirectionProps } from '@/components/directionProps';
 import { Sheet } from '@/components/Sheet';
 import { getWebProps } from '@/components/webProps';
 import { getExercise } from '@/content/exercises';
@@ -19,6 +20,8 @@ interface AddExercisesModalProps {
 
 export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModalProps) {
   const { t, isRtl } = useTranslation();
+  const [previewId, setPreviewId] = useState<string | null>(null);
+  const previewExercise = previewId === null ? null : getExercise(previewId);
   return (
     <Modal
       visible={visible}
@@ -27,20 +30,29 @@ export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModa
       navigationBarTranslucent
       aria-label={t('builder.addExercises')}
       onRequestClose={contentProps.onClose}
+      // A browser leaves a modal exposed to screen readers while another covers it.
+      {...getWebProps({ 'aria-hidden': previewExercise !== null })}
     >
-      <View style={styles.content} {...getWebProps({ dir: isRtl ? 'rtl' : 'ltr' })}>
-        <ModalContent {...contentProps} />
+      <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.content)}>
+        <ModalContent {...contentProps} onOpenDetails={setPreviewId} />
+        {previewExercise && (
+          <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
+            <ExerciseDetails exercise={previewExercise} />
+          </Sheet>
+        )}
       </View>
     </Modal>
   );
 }
 
+interface ModalContentProps extends Omit<AddExercisesModalProps, 'visible'> {
+  onOpenDetails: (exerciseId: string) => void;
+}
+
 /** Mounted only while the modal is open, so that each visit starts with nothing selected. */
-function ModalContent({ onAdd, onClose }: Omit<AddExercisesModalProps, 'visible'>) {
+function ModalContent({ onAdd, onClose, onOpenDetails }: ModalContentProps) {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
-  const [previewId, setPreviewId] = useState<string | null>(null);
-  const previewExercise = previewId === null ? null : getExercise(previewId);
 
   const toggleExercise = useCallback((exerciseId: string) => {
     setSelectedIds((ids) =>
@@ -56,26 +68,20 @@ function ModalContent({ onAdd, onClose }: Omit<AddExercisesModalProps, 'visible'
   }
 
   return (
-    <>
-      <ExercisePicker
-        title={t('builder.addExercises')}
-        backKind="close"
-        selectedIds={selectedIds}
-        action={{
-          label: t('builder.addSelected', { count: selectedIds.length }),
-          onPress: addSelection,
-        }}
-        onBack={onClose}
-        onToggle={toggleExercise}
-        onClear={() => setSelectedIds([])}
-        onOpenDetails={setPreviewId}
-      />
-      {previewExercise && (
-        <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
-          <ExerciseDetails exercise={previewExercise} />
-        </Sheet>
-      )}
-    </>
+    <ExercisePicker
+      title={t('builder.addExercises')}
+      backKind="close"
+      role="none"
+      selectedIds={selectedIds}
+      action={{
+        label: t('builder.addSelected', { count: selectedIds.length }),
+        onPress: addSelection,
+      }}
+      onBack={onClose}
+      onToggle={toggleExercise}
+      onClear={() => setSelectedIds([])}
+      onOpenDetails={onOpenDetails}
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { getExercise } from '@/content/exercises';
 import { MAX_SIDE_SECONDS, MIN_SIDE_SECONDS } from '@/domain/plan';
 import { useTranslation } from '@/i18n';
-import { createStyles } from '@/theme';
+import { createStyles, useFontScale } from '@/theme';
 
 import { DragHandle } from './DragHandle';
 import { SecondsField } from './SecondsField';
@@ -38,7 +38,8 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { titleKey, bilateral } = getExercise(exerciseId);
   const title = t(titleKey);
   const removeItem = () => actions.removeItem(itemKey);

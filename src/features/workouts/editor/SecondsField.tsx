@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { getWebProps } from '@/components/webProps';
 import { parseWholeNumber } from '@/domain/wholeNumber';
 import { useTranslation } from '@/i18n';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 const STEP_SECONDS = 5;
 /** In points at 100% text. With less room, the unit moves below the stepper. */
@@ -35,8 +35,9 @@ export function SecondsField({
   const { t, format } = useTranslation();
   const errorId = useId();
   const { sizes } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const seconds = parseWholeNumber(inputProps.value) ?? 0;
+  const spokenValue = { text: t('common.seconds', { seconds }) };
   const error = inputProps.invalid ? t('builder.errors.seconds', range) : undefined;
 
   function stepSeconds(delta: number) {
@@ -50,6 +51,7 @@ export function SecondsField({
           <IconButton
             icon="remove"
             label={t('kit.decrease', { name: subject })}
+            accessibilityValue={spokenValue}
             disabled={seconds <= range.min}
             onPress={() => stepSeconds(-STEP_SECONDS)}
           />
@@ -66,6 +68,7 @@ export function SecondsField({
           <IconButton
             icon="add"
             label={t('kit.increase', { name: subject })}
+            accessibilityValue={spokenValue}
             disabled={seconds >= range.max}
             onPress={() => stepSeconds(STEP_SECONDS)}
           />

@@ -1,0 +1,70 @@
+import { View, type ViewProps } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { useToneColor } from '@/theme';
+
+import { getKeyboardProps, getWebProps } from './webProps';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export interface AdjustableProps extends ViewProps {
+  label: string;
+  /** An integer from 0 to `max`. */
+  value: number;
+  max: number;
+  /** What screen readers speak in place of `value`. */
+  valueText: string;
+  onChange: (value: number) => void;
+}
+
+/** A slider for screen readers and keyboards. Its `children` draw it, and are hidden from both. */
+export function Adjustable({
+  label,
+  value,
+  max,
+  valueText,
+  onChange,
+  style,
+  children,
+  ...viewProps
+}: AdjustableProps) {
+  const { language, isRtl } = useTranslation();
+  const outlineColor = useToneColor('primary');
+  const rightwardStep = isRtl ? -1 : 1;
+  const changeBy = (step: number) => onChange(Math.min(max, Math.max(0, value + step)));
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLanguage={language}
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      style={[{ outlineColor }, style]}
+      // Phones would speak a numeric range as a percentage.
+      {...getWebProps({
+        tabIndex: 0,
+        'aria-valuemin': 0,
+        'aria-valuemax': max,
+        'aria-valuenow': value,
+      })}
+      {...getKeyboardProps({
+        ArrowRight: () => changeBy(rightwardStep),
+        ArrowLeft: () => changeBy(-rightwardStep),
+        ArrowUp: () => changeBy(1),
+        ArrowDown: () => changeBy(-1),
+        Home: () => onChange(0),
+        End: () => onChange(max),
+        Enter: () => onChange(value),
+        ' ': () => onChange(value),
+      })}
+      {...viewProps}
+    >
+      {children ? <View aria-hidden>{children}</View> : null}
+    </View>
+  );
+}
