@@ -1,6 +1,6 @@
+import type { ClipDefinitions } from './types';
 import { HANGING_SEATED } from '../pose/arms';
 import type { AimedArm, PlacedArm, TouchingArm } from '../pose/types';
-import type { ClipDefinitions } from './types';
 
 const ON_HIP: TouchingArm = { touch: 'hip' };
 const ON_SEAT: TouchingArm = { touch: 'seat', heelLift: 40 };

@@ -1,6 +1,6 @@
+import type { Arrow, ClipDefinitions } from './types';
 import { CROSSED_ARMS } from '../pose/arms';
 import type { PlacedArm, Pose } from '../pose/types';
-import type { Arrow, ClipDefinitions } from './types';
 
 const ROUNDED_SHOULDERS: Pose = {
   upperBackFlex: 12,

@@ -1,6 +1,6 @@
+import type { ClipDefinitions } from './types';
 import { HANGING_SEATED } from '../pose/arms';
 import type { AimedArm, TouchingArm } from '../pose/types';
-import type { ClipDefinitions } from './types';
 
 const ON_TEMPLE: TouchingArm = { touch: 'temple', contact: 'fingertips', heelLift: 25 };
 const ON_SKULL_BASE: TouchingArm = {

@@ -72,8 +72,7 @@ function readLipMask(source: MakeHuman, lip: string): number[] {
 }
 
 const getMouthCavityWeight = ({ x, y, z }: Vector3) =>
-  smoothstep(3.6, 3.1, Math.abs(x)) *
-  smoothstep(3, 2.5, Math.abs(y - 62.4)) *
+  smoothstep(1, 0.85, Math.hypot(x / 3.6, (y - 62.4) / 2.7)) *
   smoothstep(3, 4, z) *
   smoothstep(13.6, 13.2, z + 0.16 * x * x);
 

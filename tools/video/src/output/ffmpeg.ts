@@ -12,7 +12,7 @@ const COLOR_TAGS =
   '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv';
 /** One keyframe for the whole clip, so that a long hold adds almost nothing. */
 const H264_OPTIONS =
-  '-c:v libx264 -preset slow -crf 23 -profile:v high -level 3.1 -x264-params keyint=infinite:scenecut=0';
+  '-c:v libx264 -preset slow -crf 21.5 -profile:v high -level 3.1 -x264-params keyint=infinite:scenecut=0';
 
 async function runCommand(command: string, args: string[], input: Iterable<Buffer> = []) {
   const result = promisify(execFile)(command, ['-v', 'error', ...args], {
