@@ -1,8 +1,7 @@
 import '@expo/metro-runtime';
 
-import { router } from 'expo-router';
-
 import { registerApp } from '@/features/shell/registerApp';
+import { router } from 'expo-router';
 
 import { registerDevPanelOpener } from './devMenu';
 import { routeContext } from './routeContext';

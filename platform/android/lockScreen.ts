@@ -19,6 +19,7 @@ function createNotification(content: LockScreenContent): NotificationContent {
 }
 
 export const notificationLockScreen: LockScreen = {
+  needsNotificationPermission: true,
   showSession(content) {
     shownNotification = createNotification(content);
     void HandsFree.setNotification(shownNotification);

@@ -13,8 +13,8 @@ export interface Checkpoint {
   readonly savedAt: number;
 }
 
-export function isResumable(checkpoint: Checkpoint, now: number): boolean {
-  return Math.abs(now - checkpoint.savedAt) <= RESUME_WINDOW_MS;
+export function isResumable(interruptedAt: number, now: number): boolean {
+  return Math.abs(now - interruptedAt) <= RESUME_WINDOW_MS;
 }
 
 /** Returns null when no second was done, because such a session is not saved. */

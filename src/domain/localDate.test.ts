@@ -1,6 +1,6 @@
-import { getZoneOffsetMinutes } from '../../test/timeZones';
 import { getTipIndex } from './dailyTip';
 import { addDays, getStartOfDate, listWeekDates, toLocalDate } from './localDate';
+import { getZoneOffsetMinutes } from '../../test/timeZones';
 
 test.each([
   [-480, '2027-01-06'],

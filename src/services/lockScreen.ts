@@ -31,6 +31,8 @@ export interface LockScreenContent {
 
 /** The Live Activity on iOS, and the ongoing notification on Android. Methods never throw. */
 export interface LockScreen {
+  /** True where the controls are a notification, which needs the permission that reminders use. */
+  readonly needsNotificationPermission?: boolean;
   showSession(content: LockScreenContent): void;
   /** Also removes what an earlier process left behind. */
   hideSession(): void;

@@ -10,7 +10,7 @@ import { loadDisclaimer } from './disclaimer';
 import { loadEntitlement, verifyEntitlementIfDue } from './entitlement';
 import { applyInterfaceLanguage } from './language';
 import { startReminderSync } from './reminders';
-import { endResumableSessionIfExpired, loadResumableSession } from './session/recovery';
+import { endExpiredSession, loadResumableSession } from './session/recovery';
 import { sendPlayerCommand, useSessionStore } from './session/store';
 import { loadSettings, useSettings } from './settings';
 import { startSystemSurfaces } from './surfaces';
@@ -28,7 +28,7 @@ function handleForeground(): void {
   refreshTime();
   refreshVoiceList();
   void applyInterfaceLanguage();
-  void endResumableSessionIfExpired();
+  void endExpiredSession();
 }
 
 function handleSettingsChange(settings: Settings, previous: Settings): void {

@@ -1,5 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { create } from 'zustand';
 
 import { getProgram } from '@/content/programs';
 import type { AccessTarget } from '@/domain/access';
@@ -14,10 +15,13 @@ import {
 } from './session/start';
 import { showToast } from './toast';
 
+/** Increases with each request to show the Player of the session that is already open. */
+export const usePlayerRequestCount = create(() => 0);
+
 const RESULT_HANDLERS: Readonly<Record<StartResult, () => void>> = {
-  // The main layout opens the Player whenever a session starts.
+  // PlayerOpener opens the Player whenever a session starts.
   started: () => undefined,
-  alreadyRunning: () => router.navigate('/player'),
+  alreadyRunning: () => usePlayerRequestCount.setState((count) => count + 1),
   needsDisclaimer: () => router.replace('/onboarding'),
   needsProgram: () => router.navigate('/programs'),
   needsPro: () => router.navigate('/paywall'),

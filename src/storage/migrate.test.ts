@@ -1,5 +1,5 @@
-import { createSqlConnection } from '../../test/fakes/sqlConnection';
 import { migrateDatabase } from './migrate';
+import { createSqlConnection } from '../../test/fakes/sqlConnection';
 
 const CREATE_TABLE = "create table notes (body text); insert into notes values ('kept');";
 const ADD_COLUMN = 'alter table notes add column rank integer default 1;';

@@ -140,3 +140,11 @@ test('the speaker button switches the voice off', async ({ page }) => {
   await playToEnd(page);
   expect(await listSpokenTexts(page)).toHaveLength(spokenCount);
 });
+
+test('with a speech engine that fails, the Player asks the user to read', async ({ page }) => {
+  await page.evaluate(() => {
+    speechSynthesis.speak = (utterance) => utterance.onerror({});
+  });
+  await getButton(page, 'Skip').click();
+  await expect(page.getByTestId('player-status')).toHaveText('Read');
+});

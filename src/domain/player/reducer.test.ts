@@ -1,7 +1,7 @@
-import { createPlayerDriver, createStep } from '../../../test/playerDriver';
 import { getCurrentSegment } from './schedule';
 import { getRemainingSeconds, getSide } from './selectors';
 import { summarizeProgress } from './summary';
+import { createPlayerDriver, createStep } from '../../../test/playerDriver';
 
 const LAST_STEP = createStep({ restSeconds: 0 });
 

@@ -1,5 +1,5 @@
-import { createPlayerDriver, createStep } from '../../../test/playerDriver';
 import { getClipTiming } from './clipTiming';
+import { createPlayerDriver, createStep } from '../../../test/playerDriver';
 
 /** Work starts at 3 s. */
 function runOneStep(overrides, durationMs = 200_000) {

@@ -4,6 +4,7 @@ import { ReminderFields } from '@/components/ReminderFields';
 import { Text } from '@/components/Text';
 import type { ReminderSettings } from '@/domain/reminders';
 import { useTranslation } from '@/i18n';
+import { getServices } from '@/services';
 import { acceptDisclaimer } from '@/state/disclaimer';
 import {
   openReminderSystemSettings,
@@ -22,10 +23,14 @@ interface ReminderStepProps {
   onBack: () => void;
 }
 
+function needsPermission(reminder: ReminderSettings): boolean {
+  return reminder.reminderOn || getServices().lockScreen?.needsNotificationPermission === true;
+}
+
 async function finishOnboarding(reminder: ReminderSettings): Promise<void> {
   if (useReminderStore.getState().availability !== 'unsupported') {
     await updateSettings(reminder);
-    if (reminder.reminderOn) await requestReminderPermission();
+    if (needsPermission(reminder)) await requestReminderPermission();
   }
   await acceptDisclaimer();
 }
@@ -55,7 +60,7 @@ export function ReminderStep({ value, onChange, onBack }: ReminderStepProps) {
         onChange={onChange}
         onOpenSystemSettings={openReminderSystemSettings}
       />
-      {value.reminderOn && availability === 'undetermined' && (
+      {needsPermission(value) && availability === 'undetermined' && (
         <Notice message={t('onboarding.permissionHint')} />
       )}
     </OnboardingStep>

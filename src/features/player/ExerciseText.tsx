@@ -7,29 +7,29 @@ import { getExercise } from '@/content/exercises';
 import { getDisplayedStep, isAnnouncing } from '@/domain/player/selectors';
 import { useTranslation } from '@/i18n';
 import { getAnnouncementText } from '@/state/session/script';
-import { useSettings } from '@/state/settings';
 import { createStyles } from '@/theme';
 
+import { useIsVoiceAudible } from './useIsVoiceAudible';
 import { usePlayer } from './usePlayer';
 
 export function ExerciseText() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const voiceOn = useSettings((settings) => settings.voiceOn);
+  const isVoiceAudible = useIsVoiceAudible();
   const { exercise, isInterrupted, announcement } = usePlayer((player) => ({
     exercise: getExercise(getDisplayedStep(player).exerciseId),
     isInterrupted: player.pauseReason === 'interruption',
     announcement: isAnnouncing(player) ? getAnnouncementText(player, t) : undefined,
   }));
   // A screen reader speaks the exercise only when the coach does not, so the two never overlap.
-  useAnnouncement(voiceOn ? undefined : announcement);
+  useAnnouncement(isVoiceAudible ? undefined : announcement);
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
       style={styles.scroller}
       contentContainerStyle={styles.texts}
-      {...getWebProps({ tabIndex: 0, 'aria-live': voiceOn ? 'off' : 'polite' })}
+      {...getWebProps({ tabIndex: 0, 'aria-live': isVoiceAudible ? 'off' : 'polite' })}
     >
       <Text variant="headline" align="center" heading={1} testID="player-name">
         {t(exercise.titleKey)}

@@ -1,26 +1,21 @@
-import { router, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { Stack } from 'expo-router';
 
-import { isSessionOpen, useSessionStore } from '@/state/session/store';
 import { useReminderTaps } from '@/state/useReminderTaps';
 
+import { PlayerOpener } from './PlayerOpener';
 import { useStackOptions } from './useStackOptions';
 
 export function MainLayout() {
   useReminderTaps();
   return (
-    <>
-      <Stack screenOptions={useStackOptions()} />
-      <PlayerOpener />
-    </>
+    <Stack
+      screenOptions={useStackOptions()}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <PlayerOpener routeNames={state.routes.map((route) => route.name)} />
+        </>
+      )}
+    />
   );
-}
-
-/** Shows the Player for every session, including one that a shortcut began with no screen. */
-function PlayerOpener() {
-  const isOpen = useSessionStore(({ session }) => isSessionOpen(session));
-  useEffect(() => {
-    if (isOpen) router.navigate('/player');
-  }, [isOpen]);
-  return null;
 }

@@ -1,8 +1,10 @@
 import { isResumable } from '@/domain/checkpoint';
+import { toLocalDate } from '@/domain/localDate';
 import { getServices } from '@/services';
 import { selectCheckpoint } from '@/storage/checkpoint';
 
 import { getDatabase } from '../database';
+import { getZonedTime } from '../time';
 import { showSaveError } from '../toast';
 import { saveSession } from './save';
 import { useSessionStore } from './store';
@@ -17,10 +19,26 @@ export async function endResumableSession(): Promise<string | undefined> {
 }
 
 /** If the write fails, the session stays on offer, so nothing is lost. */
-export async function endResumableSessionIfExpired(): Promise<void> {
+async function endResumableSessionIfExpired(): Promise<void> {
   const { resumable } = useSessionStore.getState();
-  if (!resumable || isResumable(resumable, getServices().clock.now())) return;
+  if (!resumable || isResumable(resumable.savedAt, getServices().clock.now())) return;
   await endResumableSession().catch(showSaveError);
+}
+
+/** A pause lasts as long as the user likes, but must not turn a later day's workout into this one. */
+async function endPausedSessionIfExpired(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session?.player.pauseReason) return;
+  const now = getZonedTime();
+  const isSameDate = toLocalDate(now) === session.header.localDate;
+  if (isSameDate || isResumable(session.player.updatedAt, now.epochMs)) return;
+  session.sendCommand('stop');
+  await session.waitForSave();
+}
+
+export async function endExpiredSession(): Promise<void> {
+  await endResumableSessionIfExpired();
+  await endPausedSessionIfExpired();
 }
 
 export async function loadResumableSession(): Promise<void> {

@@ -11,7 +11,9 @@ import { getDatabase } from '../database';
 import { Coach } from './coach';
 import { saveSession } from './save';
 import { useSessionStore, type Session } from './store';
-import { createNarrator, type Narrator } from '../voice/narrator';
+import { useSettings } from '../settings';
+import { loadCoachVoice, type CoachVoice } from '../voice/coachVoice';
+import { Narrator } from '../voice/narrator';
 
 const CHECKPOINT_INTERVAL_MS = 3000;
 
@@ -21,17 +23,24 @@ class SessionRunner {
   private readonly coach: Coach;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
   private checkpointedAt = 0;
+  private pendingSave = Promise.resolve();
 
-  constructor(header: SessionHeader, progress: PlayerProgress, narrator: Narrator) {
+  constructor(header: SessionHeader, progress: PlayerProgress, voice: CoachVoice) {
     this.session = {
       header,
       player: createPlayer(progress, getServices().clock.now()),
       status: 'running',
       usesAudio: true,
+      hasVoiceFailed: false,
       sendCommand: (type) => this.dispatchEvent({ type }),
       restartSpeech: () => this.restartSpeech(),
+      waitForSave: () => this.pendingSave,
       retrySave: () => void this.saveResult(),
     };
+    const narrator = new Narrator(voice, {
+      isVoiceOn: () => useSettings.getState().voiceOn,
+      onEngineFailure: () => this.updateSession({ hasVoiceFailed: true }),
+    });
     this.coach = new Coach(narrator, (announcementId) =>
       this.dispatchEvent({ type: 'announcementEnded', announcementId }),
     );
@@ -40,7 +49,10 @@ class SessionRunner {
   dispatchEvent(event: PlayerEvent): void {
     const previous = this.session.player;
     if (previous.phase === 'ended') return;
-    const { state: player, effects } = reducePlayer(previous, event, getServices().clock.now());
+    // A session that is stopped during a pause ended when the pause began.
+    const isStopWhilePaused = event.type === 'stop' && previous.pauseReason !== null;
+    const now = isStopWhilePaused ? previous.updatedAt : getServices().clock.now();
+    const { state: player, effects } = reducePlayer(previous, event, now);
     this.updateSession({ player });
     for (const effect of effects) this.coach.performEffect(effect, player);
     this.scheduleTick();
@@ -101,7 +113,7 @@ class SessionRunner {
     const wasStopped = getStepProgress(player).outcome === null;
     if (wasStopped) this.releaseAudio();
     else this.coach.speakClosingText(player, () => this.releaseAudio());
-    void this.saveResult();
+    this.pendingSave = this.saveResult();
   }
 
   private releaseAudio(): void {
@@ -124,6 +136,6 @@ class SessionRunner {
 
 /** Performs no access check: use `startSession` or `startTodayWorkout`. */
 export async function runSession(header: SessionHeader, progress: PlayerProgress): Promise<void> {
-  const [narrator] = await Promise.all([createNarrator(), getServices().cues.prepare()]);
-  new SessionRunner(header, progress, narrator).dispatchEvent({ type: 'resume' });
+  const [voice] = await Promise.all([loadCoachVoice(), getServices().cues.prepare()]);
+  new SessionRunner(header, progress, voice).dispatchEvent({ type: 'resume' });
 }

@@ -41,6 +41,23 @@ test('a focus session leaves the main program as it was', async () => {
   expect([getSession().status, getTodayWorkout()]).toEqual(['saved', expected]);
 });
 
+test.each([
+  [3, 'alreadyRunning', 0],
+  [24, 'started', 1],
+])(
+  '%i hours into a pause, starting gives "%s" and %i saved logs',
+  async (hours, result, logCount) => {
+    await startTodayWorkout();
+    await advanceTime(20_000);
+    sendPlayerCommand('pause');
+    jest.setSystemTime(Date.now() + hours * 3_600_000);
+    expect([await startTodayWorkout(), (await readSessionLogs()).length]).toEqual([
+      result,
+      logCount,
+    ]);
+  },
+);
+
 test('a session stopped with zero seconds done writes no log', async () => {
   await startTodayWorkout();
   sendPlayerCommand('stop');

@@ -17,7 +17,7 @@ import { useSettings } from '../settings';
 import { getZonedTime } from '../time';
 import { getTodayWorkout } from '../todayWorkout';
 import { useUserData } from '../userData';
-import { endResumableSession, endResumableSessionIfExpired } from './recovery';
+import { endExpiredSession, endResumableSession } from './recovery';
 import { runSession } from './runner';
 import { isSessionOpen, useSessionStore } from './store';
 
@@ -39,6 +39,7 @@ const enqueueTask = createTaskQueue();
 function guardStart(start: () => Promise<StartResult>): Promise<StartResult> {
   return enqueueTask(async () => {
     if (!useDisclaimerStore.getState().isAccepted) return 'needsDisclaimer';
+    await endExpiredSession();
     return isSessionOpen(useSessionStore.getState().session) ? 'alreadyRunning' : start();
   });
 }
@@ -103,7 +104,6 @@ export function startSession(request: SessionRequest): Promise<StartResult> {
 /** Continues the resumable session if there is one. It passed the access check when it began. */
 export function startTodayWorkout(): Promise<StartResult> {
   return guardStart(async () => {
-    await endResumableSessionIfExpired();
     const { resumable } = useSessionStore.getState();
     if (resumable) {
       await runSession(resumable.header, resumable.progress);

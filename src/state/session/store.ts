@@ -11,9 +11,12 @@ export interface Session {
   readonly status: 'running' | 'saving' | 'saveFailed' | 'saved' | 'discarded';
   /** True from the first announcement until the closing words have ended. */
   readonly usesAudio: boolean;
+  /** True once the speech engine has failed, after which the session is not spoken. */
+  readonly hasVoiceFailed: boolean;
   readonly sendCommand: (command: PlayerCommand) => void;
   /** Applies a change of `voiceOn` to the text being spoken. */
   readonly restartSpeech: () => void;
+  readonly waitForSave: () => Promise<void>;
   readonly retrySave: () => void;
 }
 

@@ -6,6 +6,7 @@ import { getTranslator } from '@/i18n';
 
 import { advanceTime, getSession, launchApp } from '../../../test/appHarness';
 import { updateSettings } from '../settings';
+import { speakWithWatchdog } from '../voice/watchdog';
 import { startSession } from './start';
 import { sendPlayerCommand } from './store';
 
@@ -149,6 +150,19 @@ test('a missing voice gives the device language, in text and voice, with one toa
     text: getAnnouncement('chinTuck'),
   });
   expect(showToast).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling an earlier voice sample does not silence the session', async () => {
+  const cancelSample = speakWithWatchdog({ text: 'Sample', language: 'en', rate: 1 }, jest.fn());
+  await startAndRun(200);
+  cancelSample();
+  expect(await services.speaker.isSpeaking()).toBe(true);
+});
+
+test('the session publishes that its voice has failed', async () => {
+  services.speaker.mode = 'error';
+  await startAndRun(1);
+  expect(getSession().hasVoiceFailed).toBe(true);
 });
 
 test('a call silences the voice and pauses the session', async () => {

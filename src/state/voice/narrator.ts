@@ -4,8 +4,13 @@ import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 
 import { useSettings } from '../settings';
 import { showToast } from '../toast';
-import { loadCoachVoice, type CoachVoice } from './coachVoice';
+import type { CoachVoice } from './coachVoice';
 import { speakWithWatchdog } from './watchdog';
+
+interface NarratorOptions {
+  readonly isVoiceOn: () => boolean;
+  readonly onEngineFailure?: () => void;
+}
 
 /** Speaks one text at a time for one session or sample, and shows each voice problem once. */
 export class Narrator {
@@ -17,13 +22,13 @@ export class Narrator {
 
   constructor(
     private readonly voice: CoachVoice,
-    private readonly isVoiceOn: () => boolean,
+    private readonly options: NarratorOptions,
   ) {
     this.t = voice.t;
   }
 
   isAudible(): boolean {
-    return this.isVoiceOn() && !this.hasEngineFailed;
+    return this.options.isVoiceOn() && !this.hasEngineFailed;
   }
 
   /** Calls `onEnd` when `text` has been spoken or, without a voice, after its reading time. */
@@ -79,12 +84,6 @@ export class Narrator {
   private reportEngineFailure(): void {
     this.hasEngineFailed = true;
     showToast('info', 'player.voiceUnavailable');
+    this.options.onEngineFailure?.();
   }
-}
-
-/** Uses the voice language that is set now. */
-export async function createNarrator(
-  isVoiceOn = () => useSettings.getState().voiceOn,
-): Promise<Narrator> {
-  return new Narrator(await loadCoachVoice(), isVoiceOn);
 }

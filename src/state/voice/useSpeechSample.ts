@@ -3,7 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { Translate } from '@/i18n';
 
-import { createNarrator, type Narrator } from './narrator';
+import { loadCoachVoice } from './coachVoice';
+import { Narrator } from './narrator';
 
 /** Receives the translator of the language that is spoken. */
 type TextGetter = (t: Translate) => string;
@@ -17,15 +18,15 @@ export function useSpeechSample() {
   useEffect(() => {
     if (!request) return undefined;
     let isCancelled = false;
-    let activeNarrator: Narrator | undefined;
-    createNarrator(() => true).then((narrator) => {
+    let narrator: Narrator | undefined;
+    loadCoachVoice().then((voice) => {
       if (isCancelled) return;
-      activeNarrator = narrator;
+      narrator = new Narrator(voice, { isVoiceOn: () => true });
       narrator.announceText(request.getText(narrator.t), stopSample);
     }, stopSample);
     return () => {
       isCancelled = true;
-      activeNarrator?.stopSpeech();
+      narrator?.stopSpeech();
     };
   }, [request, stopSample]);
 

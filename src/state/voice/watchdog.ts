@@ -11,6 +11,9 @@ const MAX_POLL_COUNT = 120;
 /** `timeout` comes only after the text's reading time has passed. */
 export type SpeechOutcome = 'done' | 'error' | 'timeout';
 
+/** The engine has one queue, and `stop()` clears all of it, so one utterance is active at a time. */
+let cancelActiveUtterance: (() => void) | undefined;
+
 /**
  * Speaks `utterance` and calls `onOutcome` exactly once, unless the returned function cancels it.
  * A slow voice is not cut off, because the timeout applies only while the engine is silent.
@@ -51,6 +54,8 @@ export function speakWithWatchdog(
     }, delayMs);
   }
 
+  cancelActiveUtterance?.();
+  cancelActiveUtterance = () => settleUtterance('cancelled');
   speaker.speak(utterance, {
     onStart: () => {
       hasStarted = true;
@@ -58,5 +63,5 @@ export function speakWithWatchdog(
     onDone: () => settleUtterance('done'),
     onError: () => settleUtterance('error'),
   });
-  return () => settleUtterance('cancelled');
+  return cancelActiveUtterance;
 }

@@ -9,7 +9,7 @@ function redirectTraversal(event: NavigateEvent): void {
   router.back();
 }
 
-export function useLeaveGuard(
+export function useRemovalBlocker(
   isGuarded: boolean,
   onAttempt: (action: NavigationAction) => void,
 ): void {
