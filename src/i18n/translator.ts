@@ -29,7 +29,9 @@ export function createTranslator(
   const localeTag = preferences.localeTags.find((tag) => matchLanguage(tag) === language);
   const format = createFormatter(localeTag ?? language, preferences.uses24HourClock);
 
-  const i18n = new I18n({ [language]: messages }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every message, at each launch and before each session.
+  i18n.translations = { [language]: messages };
   const selectPluralForm = pluralRules[getPrimarySubtag(language) as keyof typeof pluralRules];
   i18n.pluralization.register(language, (_, count) => [selectPluralForm(count)]);
 

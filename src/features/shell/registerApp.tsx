@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentProps } from 'react';
+import { startTransition, type ComponentProps } from 'react';
 
 import type { Services } from '@/services';
 import { startApp } from '@/state/app';
@@ -11,7 +11,7 @@ export type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 export function registerApp(services: Services, routeContext: RouteContext): void {
   void preventAutoHideAsync();
   void startApp(services);
-  registerRootComponent(function App() {
-    return <ExpoRoot context={routeContext} />;
-  });
+  const App = () => <ExpoRoot context={routeContext} />;
+  // As in expo-router's own entry. The first render yields, so the database opens meanwhile.
+  startTransition(() => registerRootComponent(App));
 }
