@@ -28,6 +28,8 @@ export function Input({ invalid = false, onFocus, onBlur, style, ...inputProps }
       maxFontSizeMultiplier={maxScale}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
+      // iOS number pads have no return key, and get a Done bar only with this hint.
+      enterKeyHint={inputProps.multiline ? undefined : 'done'}
       {...getWebProps({ 'aria-invalid': invalid })}
       {...inputProps}
       onFocus={(event) => {

@@ -3,9 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { createStyles, useToneColor } from '@/theme';
 
-import { Text } from './Text';
-
-export function LoadingState({ message }: { message?: string }) {
+export function LoadingState() {
   const styles = useStyles();
   const { t } = useTranslation();
   const color = useToneColor('primary');
@@ -13,15 +11,10 @@ export function LoadingState({ message }: { message?: string }) {
   return (
     <View style={styles.state}>
       <ActivityIndicator accessible aria-label={t('kit.loading')} size="large" color={color} />
-      {message ? (
-        <Text tone="quiet" align="center">
-          {message}
-        </Text>
-      ) : null}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+  state: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 
 import { ExercisePoster } from './ExercisePoster';
 import { Row } from './Row';
+import { getSecondsLabel } from './secondsLabel';
 
 export interface PlanListProps {
   plan: Plan;
@@ -23,9 +24,7 @@ export function PlanList({ plan, onSelectExercise }: PlanListProps) {
           key={index}
           leading={<ExercisePoster exerciseId={exerciseId} />}
           title={t(getExercise(exerciseId).titleKey)}
-          subtitle={t(sideCount === 2 ? 'common.secondsPerSide' : 'common.seconds', {
-            seconds: sideSeconds,
-          })}
+          subtitle={getSecondsLabel(sideSeconds, sideCount === 2, t)}
           chevron
           onPress={() => onSelectExercise(exerciseId)}
         />

@@ -27,8 +27,6 @@ export interface RowProps extends Omit<ViewProps, 'children'> {
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Controls of their own, placed outside the row's touch target. */
-  actions?: ReactNode;
   chevron?: boolean;
   variant?: 'plain' | 'card';
   destructive?: boolean;
@@ -37,7 +35,6 @@ export interface RowProps extends Omit<ViewProps, 'children'> {
   selected?: boolean;
   disabled?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function Row({
@@ -47,7 +44,6 @@ export function Row({
   icon,
   leading,
   trailing,
-  actions,
   chevron = false,
   variant = 'plain',
   destructive = false,
@@ -55,7 +51,6 @@ export function Row({
   selected = false,
   disabled,
   onPress,
-  onLongPress,
   style,
   ...viewProps
 }: RowProps) {
@@ -110,7 +105,6 @@ export function Row({
             aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
             disabled={disabled}
             onPress={onPress}
-            onLongPress={onLongPress}
             style={bodyStyle}
             pressedStyle={selected || isCard ? styles.dimmed : fillStyle}
             {...viewProps}
@@ -122,7 +116,6 @@ export function Row({
             {content}
           </View>
         )}
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
     </SurfaceContext>
   );
@@ -167,6 +160,5 @@ const useStyles = createStyles((theme) => {
       gap: spacing.sm,
     },
     titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
-    actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
   };
 });

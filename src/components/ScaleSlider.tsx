@@ -6,12 +6,13 @@ import { createStyles, useTheme } from '@/theme';
 
 import { Adjustable } from './Adjustable';
 import { Card } from './Card';
-import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { getWebProps } from './webProps';
 
 const MAX_VALUE = 10;
 const UNSET_POSITION = 5;
+const UNSET_SYMBOL = '–';
 
 export interface ScaleSliderProps {
   label: string;
@@ -19,8 +20,9 @@ export interface ScaleSliderProps {
   value: number | null;
   minLabel: string;
   maxLabel: string;
-  error?: string;
   onChange: (value: number) => void;
+  /** Adds a button that returns an optional slider to null. */
+  onClear?: () => void;
   testID?: string;
 }
 
@@ -29,8 +31,8 @@ export function ScaleSlider({
   value,
   minLabel,
   maxLabel,
-  error,
   onChange,
+  onClear,
   testID,
 }: ScaleSliderProps) {
   const styles = useStyles();
@@ -47,17 +49,29 @@ export function ScaleSlider({
 
   return (
     <Card>
-      <View aria-hidden style={[styles.line, styles.header]}>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text
-          variant={isSet ? 'headline' : 'bodySmall'}
-          tone={isSet ? 'default' : 'quiet'}
-          align="end"
-          style={styles.lineEnd}
-          tabular={isSet}
-        >
-          {valueText}
+      <View style={styles.header}>
+        <Text aria-hidden variant="bodyStrong" style={styles.label}>
+          {label}
         </Text>
+        <View style={styles.value}>
+          <Text
+            aria-hidden
+            variant="headline"
+            tone={isSet ? 'default' : 'quiet'}
+            align="end"
+            tabular
+          >
+            {isSet ? valueText : UNSET_SYMBOL}
+          </Text>
+          {isSet && onClear && (
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('catalog.clearSelection')}
+              onPress={onClear}
+            />
+          )}
+        </View>
       </View>
       {/* The native slider has no name of its own, and speaks its value as a percentage. */}
       <Adjustable
@@ -88,16 +102,13 @@ export function ScaleSlider({
           })}
         />
       </Adjustable>
-      <View style={styles.footer}>
-        <View style={styles.line}>
-          <Text variant="bodySmall" tone="quiet">
-            {minLabel}
-          </Text>
-          <Text variant="bodySmall" tone="quiet" align="end" style={styles.lineEnd}>
-            {maxLabel}
-          </Text>
-        </View>
-        <FieldError message={error} />
+      <View style={styles.line}>
+        <Text variant="bodySmall" tone="quiet">
+          {minLabel}
+        </Text>
+        <Text variant="bodySmall" tone="quiet" align="end" style={styles.lineEnd}>
+          {maxLabel}
+        </Text>
       </View>
     </Card>
   );
@@ -106,8 +117,20 @@ export function ScaleSlider({
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   lineEnd: { flexGrow: 1 },
-  header: { alignItems: 'center', alignContent: 'center', minHeight: sizes.chip },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flex: 1 },
+  // Room for two digits and the button, so that a drag does not rewrap the label and move the slider.
+  value: {
+    minWidth: sizes.chip + sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   slider: { height: sizes.touchTarget },
   thumb: { width: sizes.thumb, height: sizes.thumb, borderRadius: radii.pill },
-  footer: { gap: spacing.sm },
 }));

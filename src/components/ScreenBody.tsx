@@ -15,19 +15,18 @@ export interface ScreenListProps extends Pick<
 
 export interface ScreenBodyProps {
   children?: ReactNode;
-  /** False lays `children` out in a fixed column. */
-  scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** Renders a FlatList or SectionList in place of the ScrollView; `children` become its header. */
   renderList?: (listProps: ScreenListProps) => ReactNode;
 }
 
 /** The scrolling part of TabScreen and InnerScreen. */
-export function ScreenBody({ children, scroll = true, scrollRef, renderList }: ScreenBodyProps) {
+export function ScreenBody({ children, scrollRef, renderList }: ScreenBodyProps) {
   const styles = useStyles();
   const scrollProps = {
     style: styles.scroller,
     keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
     // Lets the keyboard scroll a page that has no control in it.
     ...getWebProps({ tabIndex: 0 }),
   } as const;
@@ -41,7 +40,6 @@ export function ScreenBody({ children, scroll = true, scrollRef, renderList }: S
       ) : null,
     });
   }
-  if (!scroll) return <View style={[styles.column, styles.stack, styles.fixed]}>{children}</View>;
   return (
     <ScrollView
       ref={scrollRef}
@@ -56,7 +54,6 @@ export function ScreenBody({ children, scroll = true, scrollRef, renderList }: S
 const useStyles = createStyles((theme) => ({
   column: { ...getColumnStyle(theme), paddingTop: theme.spacing.xs },
   stack: { gap: theme.spacing.md },
-  fixed: { flex: 1 },
   scroller: { flex: 1, outlineOffset: -theme.sizes.border, outlineColor: theme.colors.primary },
   scrollContent: { flexGrow: 1, paddingBottom: theme.spacing.xl },
   listHeader: { paddingBottom: theme.spacing.sm },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
@@ -8,7 +8,9 @@ import { createStyles, MaxFontScaleContext, SurfaceContext, useTheme } from '@/t
 import { getDirectionProps } from './directionProps';
 import { IconButton } from './IconButton';
 import { PinnedView } from './PinnedView';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
+import { useTapHandler } from './useTapHandler';
 import { useTransitionValue } from './useTransitionValue';
 import { getWebProps } from './webProps';
 
@@ -25,12 +27,10 @@ export interface SheetProps {
 export function Sheet({ visible, ...panelProps }: SheetProps) {
   // The panel animates itself: iOS cannot present a modal while another is animating out.
   return (
-    <Modal
+    <ScreenModal
       visible={visible}
       transparent
       animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={panelProps.title}
       onRequestClose={panelProps.onClose}
     >
@@ -39,7 +39,7 @@ export function Sheet({ visible, ...panelProps }: SheetProps) {
           <SheetPanel {...panelProps} />
         </MaxFontScaleContext>
       </SurfaceContext>
-    </Modal>
+    </ScreenModal>
   );
 }
 
@@ -48,6 +48,7 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
   const { spacing } = useTheme();
   const { t, isRtl } = useTranslation();
   const insets = useSafeAreaInsets();
+  const handleScrimTap = useTapHandler(onClose);
   const opacity = useTransitionValue(1, 0);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
   const safePadding = {
@@ -61,7 +62,7 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={handleScrimTap}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, styles.frame, safePadding]}>

@@ -6,9 +6,6 @@ import { createStyles, useFillColor } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-// Rounds away binary floating-point error, so that 1.1 + 0.1 is 1.2.
-const SIGNIFICANT_DIGITS = 12;
-
 export interface StepperProps {
   /** What the value is, for the buttons' screen-reader names. */
   label: string;
@@ -38,8 +35,7 @@ export function Stepper({
   const text = valueText ?? format.number(value);
 
   function changeBy(delta: number) {
-    const nextValue = Number((value + delta).toPrecision(SIGNIFICANT_DIGITS));
-    onChange(Math.min(max, Math.max(min, nextValue)));
+    onChange(Math.min(max, Math.max(min, value + delta)));
   }
 
   // VoiceOver has no live regions, but speaks a button's new value after a press.

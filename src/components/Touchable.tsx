@@ -10,6 +10,7 @@ import {
 import { useTranslation } from '@/i18n';
 import { createStyles, useToneColor } from '@/theme';
 
+import { useTapHandler } from './useTapHandler';
 import { getKeyboardProps } from './webProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
@@ -33,6 +34,7 @@ export function Touchable({
   const styles = useStyles();
   const { language } = useTranslation();
   const outlineColor = useToneColor('primary');
+  const handleTap = useTapHandler(onPress);
   // react-native-web binds the space bar for buttons only.
   const needsSpaceKey = role !== 'button' && role !== 'link' && !disabled;
 
@@ -41,7 +43,7 @@ export function Touchable({
       role={role}
       accessibilityLanguage={language}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={handleTap}
       {...(needsSpaceKey && getKeyboardProps({ ' ': onPress }))}
       {...pressableProps}
       style={({ pressed }) => [

@@ -31,7 +31,7 @@ export interface RecordCounts {
 
 export function countRecords(records: UserRecords): RecordCounts {
   return {
-    sessionCount: records.sessionLogs.length,
+    sessionCount: records.sessionLogs.filter((log) => log.completed).length,
     entryCount: records.diaryEntries.length,
     routineCount: records.routines.length,
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DIARY_LIMITS, DIARY_SOURCES, type DiaryEntry, type DiaryValues } from './diary';
+import { MAX_EPOCH_MS } from './localDate';
 import { parseWholeNumber } from './wholeNumber';
 
 /** The `message` of each issue that the form can raise. The screen translates it. */
@@ -11,7 +12,6 @@ export const READING_NAMES = ['systolic', 'diastolic', 'pulse'] as const;
 
 export type ReadingName = (typeof READING_NAMES)[number];
 
-const MAX_EPOCH_MS = Date.parse('9999-01-01');
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 function createRangeSchema({ min, max }: { min: number; max: number }) {

@@ -16,18 +16,25 @@ export const FREE_ENTITLEMENT: Entitlement = {
   lastVerifiedAt: 0,
 };
 
+/** Absolute, so that setting the clock back does not keep the cache fresh. */
+function getCacheAgeMs(entitlement: Entitlement, now: number): number {
+  return Math.abs(now - entitlement.lastVerifiedAt);
+}
+
 /** `unverified` is a subscriber whose cache is stale, or has expired and may have been renewed. */
 export type ProStatus = 'active' | 'unverified' | 'none';
 
 export function getProStatus(entitlement: Entitlement, now: number): ProStatus {
-  const { isPro, expiresAt, lastVerifiedAt } = entitlement;
+  const { isPro, expiresAt } = entitlement;
   if (!isPro || expiresAt === null) return 'none';
-  return expiresAt > now && now - lastVerifiedAt <= CACHE_LIFETIME_MS ? 'active' : 'unverified';
+  return expiresAt > now && getCacheAgeMs(entitlement, now) <= CACHE_LIFETIME_MS
+    ? 'active'
+    : 'unverified';
 }
 
 export function isVerificationDue(entitlement: Entitlement, now: number): boolean {
   const status = getProStatus(entitlement, now);
-  const isOlderThanOneDay = now - entitlement.lastVerifiedAt >= millisecondsInDay;
+  const isOlderThanOneDay = getCacheAgeMs(entitlement, now) >= millisecondsInDay;
   return status === 'unverified' || (status === 'active' && isOlderThanOneDay);
 }
 

@@ -6,6 +6,9 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
  */
 export type LocalDate = string;
 
+/** Later times have no YYYY-MM-DD date. */
+export const MAX_EPOCH_MS = Date.UTC(9999, 0);
+
 /** 0 is Sunday. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 

@@ -1,9 +1,7 @@
 import { createComfortEntry, createDiaryStamp, DIARY_LIMITS, type DiaryEntry } from './diary';
-import type { ZonedTime } from './localDate';
+import { MAX_EPOCH_MS, type ZonedTime } from './localDate';
 
 const { min: MIN_PAIN, max: MAX_PAIN } = DIARY_LIMITS.scale;
-/** Later times have no YYYY-MM-DD date. */
-const MAX_EPOCH_MS = Date.UTC(9999, 0);
 /** A start request that nobody is waiting for must not start a workout at the next launch. */
 const START_LIFETIME_MS = 15_000;
 

@@ -11,7 +11,6 @@ const DATE_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
-  monthYearShort: { month: 'short', year: 'numeric' },
   monthShort: { month: 'short' },
   weekdayLong: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
@@ -33,6 +32,14 @@ function memoizeByOptions<Options, Result>(create: (options: Options) => Result)
   };
 }
 
+/** Hermes on iOS ignores `hourCycle` beside `timeStyle`, so a device setting names its fields. */
+function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
+  if (uses24HourClock === null) return { timeStyle: 'short' };
+  return uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
 /** `uses24HourClock` is the device setting; null selects the default of `localeTag`. */
 export function createFormatter(localeTag: string, uses24HourClock: boolean | null) {
   const getNumberFormat = memoizeByOptions(
@@ -42,8 +49,7 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
     (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
-  const timeOptions: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
-  if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const timeOptions = getTimeOptions(uses24HourClock);
 
   const number = (value: number) => getNumberFormat({}).format(value);
   const date = (localDate: LocalDate, style: DateStyle) =>

@@ -75,7 +75,7 @@ describe('on a phone with data', () => {
   test('the preview counts what would be replaced', async () => {
     services.files.choose(JSON.stringify({ ...FIXTURE, sessionLogs: [] }));
     expect((await pickBackup()).deviceCounts).toEqual({
-      sessionCount: 5,
+      sessionCount: 4,
       entryCount: 3,
       routineCount: 1,
     });

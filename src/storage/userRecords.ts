@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { RecordCounts, UserRecords } from '@/domain/backup';
@@ -32,7 +32,7 @@ export async function selectUserRecords(db: Db): Promise<UserRecords> {
 
 export async function selectRecordCounts(db: Db): Promise<RecordCounts> {
   return {
-    sessionCount: await db.$count(sessionLogs),
+    sessionCount: await db.$count(sessionLogs, eq(sessionLogs.completed, true)),
     entryCount: await db.$count(diaryEntries),
     routineCount: await db.$count(routines),
   };

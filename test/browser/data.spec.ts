@@ -37,7 +37,7 @@ test('backup, delete all and restore give identical data', async ({ page }) => {
 
   await chooseBackup(page, backup.text);
   await expect(page.getByRole('dialog')).toContainText(
-    /On this device\s*0 sessions.*In the backup\s*5 sessions/,
+    /On this device\s*0 sessions.*In the backup\s*4 sessions/,
   );
   await getButton(page, 'Replace my data').click();
   expect(await downloadBackup(page)).toEqual(EXPECTED_BACKUP);

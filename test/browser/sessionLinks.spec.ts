@@ -32,3 +32,12 @@ test('the start link uncovers the open Player instead of adding a second', async
   await expect(getButton(page, 'Resume')).toBeVisible();
   await expect(page.getByTestId('player-name')).toHaveCount(1);
 });
+
+test('an open modal does not cover the Player that a link opens', async ({ page }) => {
+  await openApp(page, '/quick');
+  await getButton(page, 'Add exercises').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await openLink(page, '/start');
+  await getButton(page, 'Pause').click();
+  await expect(page.getByTestId('player-status')).toHaveText('Paused');
+});

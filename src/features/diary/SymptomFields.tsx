@@ -27,6 +27,7 @@ export function SymptomFields({ control }: EntryFieldProps) {
         minLabel={t('diary.stiffnessLow')}
         maxLabel={t('diary.stiffnessHigh')}
         onChange={stiffness.onChange}
+        onClear={() => stiffness.onChange(null)}
       />
       <SectionTitle
         title={t('diary.headache')}

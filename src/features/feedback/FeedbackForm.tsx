@@ -69,6 +69,7 @@ export function FeedbackForm({ log }: { log: SessionLog }) {
         minLabel={t('common.comfortLow')}
         maxLabel={t('common.comfortHigh')}
         onChange={setComfort}
+        onClear={() => setComfort(null)}
       />
     </InnerScreen>
   );

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { BrandCard } from '@/components/BrandCard';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
@@ -6,6 +8,9 @@ import { Text } from '@/components/Text';
 import { useTranslation } from '@/i18n';
 
 import { OnboardingStep } from './OnboardingStep';
+
+/** In a shorter window, the card would push the advice out of view. */
+const BRAND_CARD_MIN_HEIGHT = 780;
 
 interface DisclaimerStepProps {
   isAcknowledged: boolean;
@@ -19,17 +24,10 @@ export function DisclaimerStep({
   onContinue,
 }: DisclaimerStepProps) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const footer = (
-    <Button label={t('common.continue')} disabled={!isAcknowledged} onPress={onContinue} />
-  );
-  // The checkbox scrolls with the advice, so that a small screen shows the advice before it.
-  return (
-    <OnboardingStep stepNumber={1} footer={footer}>
-      <BrandCard overline={t('onboarding.welcome')} />
-      <Text variant="headline" heading>
-        {t('onboarding.safetyTitle')}
-      </Text>
-      <SafetyAdvice />
+    <>
+      {' '}
       <Row
         role="checkbox"
         variant="card"
@@ -37,6 +35,16 @@ export function DisclaimerStep({
         selected={isAcknowledged}
         onPress={() => onAcknowledgedChange(!isAcknowledged)}
       />
+      <Button label={t('common.continue')} disabled={!isAcknowledged} onPress={onContinue} />
+    </>
+  );
+  return (
+    <OnboardingStep stepNumber={1} footer={footer}>
+      {height >= BRAND_CARD_MIN_HEIGHT && <BrandCard overline={t('onboarding.welcome')} />}
+      <Text variant="headline" heading>
+        {t('onboarding.safetyTitle')}
+      </Text>
+      <SafetyAdvice />
     </OnboardingStep>
   );
 }

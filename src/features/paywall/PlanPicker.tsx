@@ -17,28 +17,23 @@ export function PlanPicker({ plans, selectedPlan, disabled, onSelect }: PlanPick
   const { t } = useTranslation();
   const { spacing } = useTheme();
   return (
-    <>
-      <View role="radiogroup" aria-label={t('paywall.choosePlan')} style={{ gap: spacing.sm }}>
-        {plans.map((plan) => (
-          <Row
-            key={plan.productId}
-            variant="card"
-            role="radio"
-            title={t(`paywall.plans.${plan.period}.title`)}
-            trailing={
-              <Text variant="bodyStrong">
-                {t(`paywall.plans.${plan.period}.price`, { price: plan.price })}
-              </Text>
-            }
-            selected={plan === selectedPlan}
-            disabled={disabled}
-            onPress={() => onSelect(plan)}
-          />
-        ))}
-      </View>
-      <Text variant="caption" tone="quiet" align="center">
-        {t('paywall.terms')}
-      </Text>
-    </>
+    <View role="radiogroup" aria-label={t('paywall.choosePlan')} style={{ gap: spacing.sm }}>
+      {plans.map((plan) => (
+        <Row
+          key={plan.productId}
+          variant="card"
+          role="radio"
+          title={t(`paywall.plans.${plan.period}.title`)}
+          trailing={
+            <Text variant="bodyStrong">
+              {t(`paywall.plans.${plan.period}.price`, { price: plan.price })}
+            </Text>
+          }
+          selected={plan === selectedPlan}
+          disabled={disabled}
+          onPress={() => onSelect(plan)}
+        />
+      ))}
+    </View>
   );
 }

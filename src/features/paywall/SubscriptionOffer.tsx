@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { useTranslation } from '@/i18n';
 import type { Billing, BillingPlan } from '@/services/billing';
 import { purchasePlan, restorePurchases } from '@/state/purchases';
@@ -23,6 +24,9 @@ export function SubscriptionOffer({ billing }: { billing: Billing }) {
 
   const footer = (
     <>
+      <Text variant="caption" tone="quiet" align="center">
+        {t('paywall.terms')}
+      </Text>
       {query.status === 'error' ? (
         <Button icon="refresh" label={t('common.retry')} onPress={query.retry} />
       ) : (

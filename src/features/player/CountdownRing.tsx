@@ -7,10 +7,10 @@ import { Touchable } from '@/components/Touchable';
 import { getRemainingSeconds, isAnnouncing } from '@/domain/player/selectors';
 import { useTranslation } from '@/i18n';
 import { sendPlayerCommand } from '@/state/session/store';
-import { useSettings } from '@/state/settings';
 import { createStyles, useReducedMotion, useTheme } from '@/theme';
 
 import { getRingPercent, getSpokenSeconds, getStatusKey } from './ringContent';
+import { useIsVoiceAudible } from './useIsVoiceAudible';
 import { usePlayer } from './usePlayer';
 
 const REGULAR_MIN_WINDOW = { width: 360, height: 700 };
@@ -22,11 +22,11 @@ export function CountdownRing() {
   const { t, format } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const { width, height } = useWindowDimensions();
-  const voiceOn = useSettings((settings) => settings.voiceOn);
+  const isVoiceAudible = useIsVoiceAudible();
   const { seconds, percent, statusKey, canCut, spokenSeconds } = usePlayer((player) => ({
     seconds: player.phase === 'ended' ? 0 : getRemainingSeconds(player, player.updatedAt),
     percent: getRingPercent(player),
-    statusKey: getStatusKey(player, voiceOn),
+    statusKey: getStatusKey(player, isVoiceAudible),
     canCut: isAnnouncing(player),
     spokenSeconds: getSpokenSeconds(player),
   }));

@@ -6,7 +6,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { InnerScreen } from '@/components/InnerScreen';
 import { getColumnStyle, Screen } from '@/components/Screen';
 import { useTranslation } from '@/i18n';
-import { useLeaveForToday } from '@/state/navigation';
+import { goBack } from '@/state/navigation';
 import { isSessionOpen, sendPlayerCommand, useSessionStore } from '@/state/session/store';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { createStyles } from '@/theme';
@@ -26,10 +26,10 @@ export function PlayerScreen() {
   const status = useSessionStore(({ session }) => session?.status);
   const sessionId = useSessionStore(({ session }) => session?.header.id);
 
-  useLeaveForToday(status === undefined || status === 'discarded');
   useFocusEffect(
     useCallback(() => {
       if (status === 'saved') router.replace(`/feedback/${sessionId}`);
+      else if (status === undefined || status === 'discarded') goBack();
     }, [status, sessionId]),
   );
 
@@ -53,7 +53,7 @@ function SessionView() {
     setSheetName(name);
   };
   useLeaveGuard(isOpen, () => openSheet('stop'));
-  useKeepScreenOn();
+  useKeepScreenOn(!isPaused);
 
   if (retrySave) {
     return (

@@ -21,11 +21,11 @@ function getPacingKey(player: PlayerState): MessageKey {
 }
 
 /** The word under the countdown. */
-export function getStatusKey(player: PlayerState, voiceOn: boolean): MessageKey {
+export function getStatusKey(player: PlayerState, isVoiceAudible: boolean): MessageKey {
   if (player.pauseReason !== null) return 'player.status.paused';
   switch (player.phase) {
     case 'announce':
-      return voiceOn ? 'player.status.listen' : 'player.status.read';
+      return isVoiceAudible ? 'player.status.listen' : 'player.status.read';
     case 'switch':
       return 'player.switchSides';
     case 'countdown':

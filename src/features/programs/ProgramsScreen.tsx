@@ -32,6 +32,8 @@ export function ProgramsScreen() {
       trailing={<IconButton icon="search" label={t('programsTab.search')} onPress={openCatalog} />}
     >
       <MainPrograms />
+      <SectionDivider />
+      <MyRoutines />
       {CATEGORIES.map((category) => (
         <Fragment key={category}>
           <SectionDivider />
@@ -44,7 +46,6 @@ export function ProgramsScreen() {
         </Fragment>
       ))}
       <SectionDivider />
-      <MyRoutines />
       <Row
         variant="card"
         icon="search"

@@ -1,5 +1,7 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
 
+import { ScreenFocusContext } from '@/components/ScreenModal';
 import { useReminderTaps } from '@/state/useReminderTaps';
 
 import { PlayerOpener } from './PlayerOpener';
@@ -10,6 +12,7 @@ export function MainLayout() {
   return (
     <Stack
       screenOptions={useStackOptions()}
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       layout={({ children, state }) => (
         <>
           {children}
@@ -18,4 +21,8 @@ export function MainLayout() {
       )}
     />
   );
+}
+
+function ScreenFocusProvider({ children }: { children: ReactNode }) {
+  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
 }

@@ -1,5 +1,6 @@
 import { findWidgetContent } from '@/services/widgets';
 import { upsertEnrollment } from '@/storage/enrollments';
+import { selectUserRecords } from '@/storage/userRecords';
 
 import {
   advanceTime,
@@ -9,6 +10,9 @@ import {
 } from '../../../test/appHarness';
 import { launchWithSurfaces } from '../../../test/surfaceHarness';
 import { getZoneOffsetMinutes } from '../../../test/timeZones';
+import { restoreBackup } from '../backup';
+import { getDatabase } from '../database';
+import { deleteAllData } from '../deleteAllData';
 import { saveSubscription } from '../entitlement';
 import { startTodayWorkout } from '../session/start';
 import { refreshTime } from '../time';
@@ -104,4 +108,30 @@ test('retries a failed update within a minute', async () => {
   jest.spyOn(app.services.widgets, 'replaceTimeline').mockRejectedValueOnce(new Error('busy'));
   await advanceTime(60_000);
   expect(await getContentAt()).toMatchObject({ title: 'Day 1 of 14' });
+});
+
+describe('after all data is deleted', () => {
+  let records;
+
+  beforeEach(async () => {
+    app.services.files = { deleteTemporaryFiles: jest.fn() };
+    await completeTodayWorkout();
+    records = await getDatabase().read(selectUserRecords);
+    await deleteAllData();
+  });
+
+  test('shows no program and no sessions', async () => {
+    expect(await getContentAt()).toMatchObject({
+      title: 'Choose a program',
+      weekText: '0 sessions this week',
+    });
+  });
+
+  test('follows a restored backup', async () => {
+    await restoreBackup(records);
+    expect(await getContentAt()).toMatchObject({
+      title: 'Day 1 of 14',
+      weekText: '1 session this week',
+    });
+  });
 });

@@ -65,6 +65,13 @@ test('lines join adjacent values and never cross a gap', () => {
   );
 });
 
+test('lines follow a change of the data', () => {
+  renderLines([5, 6, null]);
+  const buckets = [null, 6, 7].map((comfort) => ({ comfort, stiffness: null }));
+  screen.rerender(<ScaleLines buckets={buckets} bucketWidth={BUCKET_WIDTH} maxValue={10} />);
+  expect(listDrawnSegments({ isDashed: false })).toEqual([[1, 2]]);
+});
+
 test('every value has a point, even an isolated one, and a gap has none', () => {
   const isolatedZero = [null, null, null, null, null, null, 0];
   fc.assert(

@@ -41,6 +41,8 @@ export const ScaleLines = memo(function ScaleLines({ buckets, bucketWidth, maxVa
   return (
     <View style={{ width, transform: [{ scaleX: I18nManager.isRTL ? -1 : 1 }] }}>
       <LineChart
+        // LineChart computes its paths once per mount, and ignores later changes to `dataSet`.
+        key={JSON.stringify(dataSet)}
         {...MARKS_ONLY_PROPS}
         dataSet={dataSet}
         width={width}

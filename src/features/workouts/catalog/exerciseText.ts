@@ -1,3 +1,4 @@
+import { getSecondsLabel } from '@/components/secondsLabel';
 import type { ExerciseId } from '@/content/exercises';
 import type { Exercise } from '@/domain/exercise';
 import type { Translate } from '@/i18n';
@@ -5,13 +6,19 @@ import type { Translate } from '@/i18n';
 import type { SearchText } from './search';
 
 export function getDurationLabel({ bilateral, defaultSeconds }: Exercise, t: Translate): string {
-  return t(bilateral ? 'common.secondsPerSide' : 'common.seconds', { seconds: defaultSeconds });
+  return getSecondsLabel(defaultSeconds, bilateral, t);
 }
 
 export function getSearchText(exercise: Exercise<ExerciseId>, t: Translate): SearchText {
-  const { titleKey, category, instructionKey, whyNoteKey } = exercise;
+  const { titleKey, category, position, level, instructionKey, whyNoteKey } = exercise;
   return {
     title: t(titleKey),
-    description: [t(`categories.${category}.title`), t(instructionKey), t(whyNoteKey)].join(' '),
+    description: [
+      t(`categories.${category}.title`),
+      t(`catalog.position.${position}`),
+      t(`common.level${level}`),
+      t(instructionKey),
+      t(whyNoteKey),
+    ].join(' '),
   };
 }

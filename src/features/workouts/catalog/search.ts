@@ -8,6 +8,9 @@ const TOKEN = /[\u4e00-\u9fff]|[^\u4e00-\u9fff\s\p{P}]+/gu;
 /** Errors per character: one typo in a word of four letters, two in a word of seven. */
 const TYPO_THRESHOLD = 0.3;
 
+/** Shorter words occur in almost every description. */
+const MIN_PARTIAL_MATCH_LENGTH = 3;
+
 export interface SearchText {
   readonly title: string;
   readonly description: string;
@@ -16,6 +19,7 @@ export interface SearchText {
 /**
  * Returns a function that finds the items containing every word of a query, title matches first.
  * Typos are tolerated only when no title matches exactly, so that "wall" does not find "small".
+ * When no item has every word, as with "stiff neck", any word is enough.
  */
 export function createSearch<Item>(items: readonly Item[], getText: (item: Item) => SearchText) {
   const records = items.map((item) => {
@@ -47,6 +51,11 @@ export function createSearch<Item>(items: readonly Item[], getText: (item: Item)
       ...titleMatches,
       ...records.filter(({ fullText }) => hasAllTokens(fullText)),
     ]);
-    return [...rankedRecords].map(({ item }) => item);
+    if (rankedRecords.size > 0) return [...rankedRecords].map(({ item }) => item);
+
+    const words = tokens.filter((token) => token.length >= MIN_PARTIAL_MATCH_LENGTH);
+    return records
+      .filter(({ fullText }) => words.some((word) => fullText.includes(word)))
+      .map(({ item }) => item);
   };
 }

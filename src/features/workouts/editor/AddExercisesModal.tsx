@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDirectionProps } from '@/components/directionProps';
+import { ScreenModal } from '@/components/ScreenModal';
 import { Sheet } from '@/components/Sheet';
 import { getWebProps } from '@/components/webProps';
 import { getExercise } from '@/content/exercises';
@@ -23,11 +24,9 @@ export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModa
   const [previewId, setPreviewId] = useState<string | null>(null);
   const previewExercise = previewId === null ? null : getExercise(previewId);
   return (
-    <Modal
+    <ScreenModal
       visible={visible}
       animationType={useReducedMotion() ? 'none' : 'slide'}
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={t('builder.addExercises')}
       onRequestClose={contentProps.onClose}
       // A browser leaves a modal exposed to screen readers while another covers it.
@@ -41,7 +40,7 @@ export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModa
           </Sheet>
         )}
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -2,9 +2,8 @@ import { useEffect } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { goBack, openSession } from '@/state/navigation';
-import { isSessionOpen, useSessionStore } from '@/state/session/store';
 
-import { clearQuickDraft, useQuickDraft } from './quickDraft';
+import { useQuickDraft } from './quickDraft';
 import { quickDraftSchema } from '../editor/draftSchema';
 import { useWorkoutForm } from '../editor/useWorkoutForm';
 import { WorkoutEditor } from '../editor/WorkoutEditor';
@@ -12,18 +11,13 @@ import { WorkoutEditor } from '../editor/WorkoutEditor';
 export function QuickWorkoutScreen() {
   const { t } = useTranslation();
   const form = useWorkoutForm(quickDraftSchema, useQuickDraft.getState);
-  const hasStarted = useSessionStore(({ session }) => isSessionOpen(session));
 
   useEffect(() => {
-    if (hasStarted) {
-      clearQuickDraft();
-      return undefined;
-    }
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) => useQuickDraft.setState(values),
     });
-  }, [form, hasStarted]);
+  }, [form]);
 
   return (
     <WorkoutEditor

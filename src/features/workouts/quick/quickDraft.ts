@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useDisclaimerStore } from '@/state/disclaimer';
+import { useSessionStore } from '@/state/session/store';
 
 import { createDraftItem, EMPTY_DRAFT, type WorkoutDraft } from '../editor/draft';
 
@@ -14,6 +15,12 @@ export const useQuickDraft = create<WorkoutDraft>(() => EMPTY_DRAFT);
 // Deleting all data resets the disclaimer, and must not leave a selection behind.
 useDisclaimerStore.subscribe(({ isAccepted }) => {
   if (!isAccepted) clearQuickDraft();
+});
+
+// The draft outlives a start that is stopped at once, so that the user can correct it.
+useSessionStore.subscribe(({ session }, previous) => {
+  const isJustSaved = session?.status === 'saved' && previous.session?.status !== 'saved';
+  if (isJustSaved && session.header.source === 'quick') clearQuickDraft();
 });
 
 export function useQuickExerciseIds(): readonly string[] {

@@ -11,7 +11,11 @@ import { selectRoutines } from '@/storage/routines';
 import { NewRoutineScreen } from './BuilderScreen';
 import { LAUNCH_TIME, launchApp } from '../../../../test/appHarness';
 
-jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() }, useNavigation: jest.fn() }));
+jest.mock('expo-router', () => ({
+  router: { dismissTo: jest.fn() },
+  useRoute: () => ({}),
+  useNavigation: jest.fn(),
+}));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 // Gestures need real layout, so the browser tests cover the rows.
 jest.mock('../editor/SortableItems', () => ({ SortableItems: () => null }));
