@@ -1,3 +1,4 @@
+import type { PointerEvent } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -15,6 +16,11 @@ export interface AdjustableProps extends ViewProps {
   /** What screen readers speak in place of `value`. */
   valueText: string;
   onChange: (value: number) => void;
+}
+
+/** If focus moved a moment later, on mousedown, react-native-web would cancel the child's drag. */
+function focusOnPointerDown({ currentTarget }: PointerEvent<HTMLElement>): void {
+  currentTarget.focus({ focusVisible: false, preventScroll: true });
 }
 
 /** A slider for screen readers and keyboards. Its `children` draw it, and are hidden from both. */
@@ -45,9 +51,10 @@ export function Adjustable({
         changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
       style={[{ outlineColor }, style]}
-      // Phones would speak a numeric range as a percentage.
       {...getWebProps({
         tabIndex: 0,
+        onPointerDown: focusOnPointerDown,
+        // Phones would speak a numeric range as a percentage.
         'aria-valuemin': 0,
         'aria-valuemax': max,
         'aria-valuenow': value,

@@ -1,14 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { createStyles, useFontScale, useTheme } from '@/theme';
+
 import { ExercisePoster } from './ExercisePoster';
+import { selectHeroLayout } from './heroLayout';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { createStyles, useFontScale, useTheme } from '@/theme';
-
-/** Widths in points at 100% text. Below them the poster shrinks, then gives way to the text. */
-const LARGE_POSTER_MIN_WIDTH = 360;
-const POSTER_MIN_WIDTH = 260;
 
 interface HeroHeadingProps {
   overline: string;
@@ -32,14 +30,14 @@ export function HeroHeading({
   const { sizes } = useTheme();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  const isWide = width / fontScale >= LARGE_POSTER_MIN_WIDTH;
+  const { titleVariant, posterSize } = selectHeroLayout(title, width, fontScale);
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
         <Text variant="bodySmall" tone="quiet">
           {overline}
         </Text>
-        <Text variant={isWide ? 'title' : 'headline'} tone="accent" testID={titleTestID}>
+        <Text variant={titleVariant} tone="accent" testID={titleTestID}>
           {title}
         </Text>
         {lines.map((line) => (
@@ -48,12 +46,9 @@ export function HeroHeading({
           </Text>
         ))}
       </View>
-      {width / fontScale >= POSTER_MIN_WIDTH && (
+      {posterSize > 0 && (
         <View>
-          <ExercisePoster
-            exerciseId={exerciseId}
-            size={isWide ? sizes.posterLarge : sizes.posterMedium}
-          />
+          <ExercisePoster exerciseId={exerciseId} size={posterSize} />
           {icon && (
             <View style={styles.corner}>
               <IconTile icon={icon} variant="accent" size={sizes.chip} />

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/theme';
+import { createStyles, useIsVeryNarrow } from '@/theme';
 
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -14,8 +14,9 @@ export interface InfoItemProps extends Pick<ComponentProps<typeof IconTile>, 'ic
 /** An icon beside a titled paragraph. */
 export function InfoItem({ title, body, ...iconProps }: InfoItemProps) {
   const styles = useStyles();
+  const isStacked = useIsVeryNarrow();
   return (
-    <View accessible style={styles.item}>
+    <View accessible style={[styles.item, !isStacked && styles.row]}>
       <IconTile {...iconProps} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
@@ -28,6 +29,7 @@ export function InfoItem({ title, body, ...iconProps }: InfoItemProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  item: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingTop: spacing.xs },
-  texts: { flex: 1, gap: spacing.xxs },
+  item: { gap: spacing.md, paddingTop: spacing.xs },
+  row: { flexDirection: 'row' },
+  texts: { flexShrink: 1, gap: spacing.xxs },
 }));

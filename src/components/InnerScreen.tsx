@@ -10,6 +10,8 @@ import { getColumnStyle, Screen, type ScreenProps } from './Screen';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Text } from './Text';
 
+/** The title shares its line with two buttons. */
+const MAX_TITLE_SCALE = 1.4;
 const BACK_ICONS = { back: 'arrow-back', close: 'close' } as const;
 
 export interface InnerScreenProps extends ScreenBodyProps, Pick<ScreenProps, 'role' | 'testID'> {
@@ -48,7 +50,12 @@ export function InnerScreen({
         </View>
         <View style={styles.title}>
           {title ? (
-            <Text variant="bodyStrong" align="center" heading={1}>
+            <Text
+              variant="bodyStrong"
+              align="center"
+              heading={1}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               {title}
             </Text>
           ) : null}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, SurfaceContext, useTheme } from '@/theme';
+import { createStyles, SurfaceContext, useIsVeryNarrow, useTheme } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,12 +26,16 @@ export function Notice({ variant = 'info', title, message, icon, action, testID 
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon: defaultIcon, tone, background, surface } = VARIANTS[variant];
+  const isStacked = useIsVeryNarrow();
   const isError = variant === 'error';
   useAnnouncement(isError ? message : undefined);
 
   return (
     <SurfaceContext value={surface}>
-      <View testID={testID} style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <View
+        testID={testID}
+        style={[styles.notice, !isStacked && styles.row, { backgroundColor: colors[background] }]}
+      >
         <Icon name={icon ?? defaultIcon} tone={tone} />
         <View style={styles.body}>
           <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
@@ -46,8 +50,9 @@ export function Notice({ variant = 'info', title, message, icon, action, testID 
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.xl },
-  body: { flex: 1, gap: spacing.md },
+  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.xl },
+  row: { flexDirection: 'row' },
+  body: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
   texts: { gap: spacing.xs, paddingTop: spacing.xxs },
   action: { alignSelf: 'flex-start' },
 }));

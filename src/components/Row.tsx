@@ -3,9 +3,12 @@ import { View, type ViewProps } from 'react-native';
 
 import {
   createStyles,
+  estimateWordWidth,
+  getLongestWordLength,
   SurfaceContext,
   useFillColor,
   useFontScale,
+  useIsVeryNarrow,
   useSurface,
   useTheme,
 } from '@/theme';
@@ -25,6 +28,7 @@ export interface RowProps extends Omit<ViewProps, 'children'> {
   subtitle?: string;
   /** An icon in a circle, in place of `leading`. */
   icon?: IconName;
+  /** Decoration, which very large text replaces. */
   leading?: ReactNode;
   trailing?: ReactNode;
   chevron?: boolean;
@@ -56,16 +60,22 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const fillStyle = { backgroundColor: useFillColor() };
-  const minTitleWidth = useTheme().sizes.minLabelWidth * useFontScale();
+  const minTitleWidth = useMinTitleWidth(title);
+  const isVeryNarrow = useIsVeryNarrow();
   const parentSurface = useSurface();
   const isCard = variant === 'card';
   const restingSurface = isCard ? 'card' : parentSurface;
   const bodyStyle = [styles.body, isCard && styles.cardBody];
 
+  const decoration = icon ? (
+    <IconTile icon={icon} variant={destructive ? 'dangerTint' : 'secondary'} />
+  ) : (
+    leading
+  );
   const content = (
     <>
       {role === 'radio' && <Radio checked={selected} />}
-      {icon ? <IconTile icon={icon} variant={destructive ? 'dangerTint' : 'secondary'} /> : leading}
+      {!isVeryNarrow && decoration}
       <View style={styles.details}>
         <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
           <Text
@@ -118,6 +128,14 @@ export function Row({
         )}
       </View>
     </SurfaceContext>
+  );
+}
+
+function useMinTitleWidth(title: string): number {
+  const fontScale = useFontScale();
+  return Math.max(
+    useTheme().sizes.minLabelWidth * fontScale,
+    estimateWordWidth(getLongestWordLength(title), 'bodyStrong', fontScale),
   );
 }
 

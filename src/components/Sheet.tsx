@@ -14,6 +14,9 @@ import { useTapHandler } from './useTapHandler';
 import { useTransitionValue } from './useTransitionValue';
 import { getWebProps } from './webProps';
 
+/** The title shares its line with the close button. */
+const MAX_TITLE_SCALE = 1.35;
+
 export interface SheetProps {
   visible: boolean;
   title: string;
@@ -72,7 +75,12 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
             style={[styles.panel, { transform: [{ translateY }] }]}
           >
             <PinnedView style={styles.header}>
-              <Text variant="headline" heading style={styles.title}>
+              <Text
+                variant="headline"
+                heading
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton icon="close" label={t('kit.close')} onPress={onClose} />

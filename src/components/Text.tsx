@@ -58,7 +58,7 @@ export function Text({
       role={headingLevel && 'heading'}
       maxFontSizeMultiplier={maxScale}
       accessibilityLanguage={textLanguage}
-      lineBreakStrategyIOS="hangul-word"
+      lineBreakStrategyIOS="standard"
       {...getWebProps({ 'aria-level': headingLevel, lang: language })}
       {...textProps}
       style={[

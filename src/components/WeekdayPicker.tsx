@@ -1,16 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { orderWeekdays, type Weekday } from '@/domain/localDate';
 import { toggleWeekday } from '@/domain/reminders';
 import { useTranslation } from '@/i18n';
-import { createStyles, useFontScale, useTheme } from '@/theme';
+import { createStyles, useIsNarrow, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Width in points at 100% text. Below it, seven touch targets do not fit on one line. */
-const SINGLE_LINE_MIN_WIDTH = 360;
 
 export interface WeekdayPickerProps {
   label: string;
@@ -23,11 +20,10 @@ export function WeekdayPicker({ label, value, firstWeekday, onChange }: WeekdayP
   const styles = useStyles();
   const { sizes } = useTheme();
   const { format } = useTranslation();
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
-  const isWrapped = width / fontScale < SINGLE_LINE_MIN_WIDTH;
+  // Seven touch targets do not fit on one line of a narrow window.
+  const isWrapped = useIsNarrow();
   return (
-    <View role="group" aria-label={label} style={styles.week}>
+    <View role="group" aria-label={label} style={[styles.week, isWrapped && styles.wrappedWeek]}>
       {orderWeekdays(firstWeekday).map((weekday) => {
         const isSelected = value.includes(weekday);
         const tone = isSelected ? 'onAccent' : 'quiet';
@@ -53,6 +49,7 @@ export function WeekdayPicker({ label, value, firstWeekday, onChange }: WeekdayP
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   week: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
+  wrappedWeek: { gap: spacing.xs },
   day: {
     flexGrow: 1,
     flexBasis: sizes.touchTarget,
@@ -63,6 +60,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
-  wrapped: { flexGrow: 0, flexBasis: '24%' },
+  wrapped: { flexBasis: '22%', maxWidth: '24%' },
   selected: { backgroundColor: colors.accent },
 }));

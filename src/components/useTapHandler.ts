@@ -19,6 +19,8 @@ function acceptTap(controlId: string, tap: Tap): boolean {
 export function useTapHandler(onPress: (() => void) | undefined) {
   const controlId = useId();
   return (event?: GestureResponderEvent): void => {
-    if (!event || acceptTap(controlId, event.nativeEvent)) onPress?.();
+    // For the Enter key, react-native-web passes a DOM event, which has no `nativeEvent`.
+    const tap = event?.nativeEvent;
+    if (!tap || acceptTap(controlId, tap)) onPress?.();
   };
 }

@@ -7,4 +7,11 @@ export { SurfaceContext, useFillColor, useSurface, useToneColor } from './surfac
 export type { Surface, Tone } from './surfaces';
 export { ThemeProvider, useReducedMotion, useTheme } from './ThemeProvider';
 export { THEMES, type ColorScheme, type Theme } from './themes';
-export { getMaxFontScale, getTextStyle, type TextVariant } from './typography';
+export {
+  estimateWordWidth,
+  getLongestWordLength,
+  getMaxFontScale,
+  getTextStyle,
+  type TextVariant,
+} from './typography';
+export { useIsNarrow, useIsVeryNarrow } from './useIsNarrow';

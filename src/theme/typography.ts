@@ -77,3 +77,22 @@ export function getMaxFontScale(variant: TextVariant): number | undefined {
   const { maxScale }: TypeSpec = TYPE_SCALE[variant];
   return maxScale;
 }
+
+/** Latin, Greek and Cyrillic. The other scripts have short words, or break anywhere. */
+const WORD = /[A-Za-z\u00c0-\u052f]+/g;
+/** In ems: a little above the mean of Inter semibold. */
+const LETTER_WIDTH = 0.62;
+
+export function getLongestWordLength(text: string): number {
+  return Math.max(0, ...(text.match(WORD) ?? []).map((word) => word.length));
+}
+
+/** In points. Flexbox on phones has no min-content size, so layouts reserve this for a word. */
+export function estimateWordWidth(
+  letterCount: number,
+  variant: TextVariant,
+  fontScale: number,
+): number {
+  const { size, maxScale = Infinity }: TypeSpec = TYPE_SCALE[variant];
+  return letterCount * LETTER_WIDTH * size * Math.min(fontScale, maxScale);
+}

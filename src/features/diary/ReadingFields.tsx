@@ -1,5 +1,5 @@
 import { Controller, useFormState } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
@@ -8,7 +8,7 @@ import { getWebProps } from '@/components/webProps';
 import { DIARY_LIMITS } from '@/domain/diary';
 import { READING_NAMES, type DiaryIssue, type ReadingName } from '@/domain/diarySchema';
 import { useTranslation } from '@/i18n';
-import { createStyles, useFontScale } from '@/theme';
+import { createStyles, useIsNarrow } from '@/theme';
 
 import type { EntryFieldProps } from './useEntryForm';
 
@@ -20,7 +20,7 @@ export function ReadingFields({ control }: EntryFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  const isStacked = useWindowDimensions().width / useFontScale() < SINGLE_LINE_MIN_WIDTH;
+  const isStacked = useIsNarrow(SINGLE_LINE_MIN_WIDTH);
 
   function getErrorMessage(name: ReadingName): string | undefined {
     const issue = errors[name]?.message as DiaryIssue | undefined;

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { DatedList } from '@/components/DatedList';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
 import { LoadingState } from '@/components/LoadingState';
 import { SectionDivider } from '@/components/SectionDivider';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -18,6 +19,7 @@ import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
 import { selectHistoryPage, selectHistoryTotals } from '@/storage/history';
 import { selectChartData } from '@/storage/historyCharts';
+import { useIsNarrow } from '@/theme';
 
 import { ComfortChart } from './charts/ComfortChart';
 import { RangeSwitch } from './charts/RangeSwitch';
@@ -100,16 +102,23 @@ function ProgressFrame(screenProps: Omit<TabScreenProps, 'title'>) {
     <TabScreen
       title={t('common.progress')}
       overline={format.date(today, 'weekdayDayMonth')}
-      trailing={
-        <Button
-          variant="secondary"
-          compact
-          icon="edit-note"
-          label={t('common.diary')}
-          onPress={() => router.navigate('/diary')}
-        />
-      }
+      trailing={<DiaryButton />}
       {...screenProps}
     />
+  );
+}
+
+/** A narrow window shows the icon alone, to keep the button on the title's line. */
+function DiaryButton() {
+  const { t } = useTranslation();
+  const props = {
+    icon: 'edit-note',
+    label: t('common.diary'),
+    onPress: () => router.navigate('/diary'),
+  } as const;
+  return useIsNarrow() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="secondary" compact {...props} />
   );
 }

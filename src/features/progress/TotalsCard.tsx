@@ -6,16 +6,17 @@ import { StatTile } from '@/components/StatTile';
 import { useTranslation } from '@/i18n';
 import { useStreaks } from '@/state/useStreaks';
 import type { HistoryTotals } from '@/storage/history';
-import { createStyles } from '@/theme';
+import { createStyles, useIsVeryNarrow } from '@/theme';
 
 /** When the four figures do not fit on one line, each pair wraps into a column. */
 export function TotalsCard({ totals }: { totals: HistoryTotals }) {
   const styles = useStyles();
   const { t, format } = useTranslation();
   const { current, best } = useStreaks();
+  const isStacked = useIsVeryNarrow();
   const minutes = Math.round(totals.secondsDone / secondsInMinute);
   return (
-    <Card variant="hero" style={styles.card}>
+    <Card variant="hero" style={[styles.card, !isStacked && styles.row]}>
       <View style={styles.pair}>
         <StatTile
           testID="progress-sessions"
@@ -45,6 +46,14 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', gap: spacing.md },
-  pair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { columnGap: spacing.xl, rowGap: spacing.md },
+  row: { flexDirection: 'row' },
+  pair: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
+  },
 }));

@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,
-    height: sizes.row,
+    height: sizes.touchTarget,
     borderRadius: radii.md,
     outlineColor: colors.primary,
     outlineOffset: -sizes.border,

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
 import { IconButton } from '@/components/IconButton';
@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { getExercise } from '@/content/exercises';
 import { MAX_SIDE_SECONDS, MIN_SIDE_SECONDS } from '@/domain/plan';
 import { useTranslation } from '@/i18n';
-import { createStyles, useFontScale } from '@/theme';
+import { createStyles, useIsNarrow } from '@/theme';
 
 import { DragHandle } from './DragHandle';
 import { SecondsField } from './SecondsField';
@@ -15,8 +15,6 @@ import { SwipeToRemove } from './SwipeToRemove';
 import type { ItemActions } from './useItemList';
 
 const SECONDS_RANGE = { min: MIN_SIDE_SECONDS, max: MAX_SIDE_SECONDS };
-/** In points at 100% text. A narrower window has no room for the poster beside the controls. */
-const POSTER_MIN_WIDTH = 360;
 
 /** The form clones its items on each change, so `memo` needs their fields as separate props. */
 interface ItemRowProps {
@@ -38,8 +36,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const isNarrow = useIsNarrow();
   const { titleKey, bilateral } = getExercise(exerciseId);
   const title = t(titleKey);
   const removeItem = () => actions.removeItem(itemKey);
@@ -48,13 +45,25 @@ export const ItemRow = memo(function ItemRow({
   return (
     <SwipeToRemove onRemove={removeItem}>
       <View style={styles.row}>
-        {width / fontScale >= POSTER_MIN_WIDTH && (
-          <ExercisePoster exerciseId={exerciseId} style={styles.poster} />
-        )}
+        {!isNarrow && <ExercisePoster exerciseId={exerciseId} style={styles.poster} />}
         <View style={styles.details}>
-          <Text variant="bodyStrong" testID="editor-item-title">
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text variant="bodyStrong" testID="editor-item-title" style={styles.title}>
+              {title}
+            </Text>{' '}
+            <IconButton
+              icon="more-horiz"
+              variant="plain"
+              label={t('builder.options', { title })}
+              onPress={openOptions}
+            />
+            <DragHandle
+              title={title}
+              onMoveBy={(offset) => actions.moveItem(itemKey, offset)}
+              onRemove={removeItem}
+              onActivate={openOptions}
+            />
+          </View>
           <SecondsField
             ref={(input) => actions.registerInput(itemKey, input)}
             subject={title}
@@ -66,18 +75,6 @@ export const ItemRow = memo(function ItemRow({
             onBlur={actions.validateItems}
           />
         </View>
-        <IconButton
-          icon="more-horiz"
-          variant="plain"
-          label={t('builder.options', { title })}
-          onPress={openOptions}
-        />
-        <DragHandle
-          title={title}
-          onMoveBy={(offset) => actions.moveItem(itemKey, offset)}
-          onRemove={removeItem}
-          onActivate={openOptions}
-        />
       </View>
     </SwipeToRemove>
   );
@@ -89,9 +86,11 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     alignItems: 'center',
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
     backgroundColor: colors.screen,
   },
-  poster: { marginEnd: spacing.md },
-  details: { flex: 1, gap: spacing.xs },
+  poster: { marginTop: spacing.md, marginEnd: spacing.md },
+  details: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 }));

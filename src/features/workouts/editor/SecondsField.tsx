@@ -12,7 +12,7 @@ import { createStyles, useFontScale, useTheme } from '@/theme';
 
 const STEP_SECONDS = 5;
 /** In points at 100% text. With less room, the unit moves below the stepper. */
-const MIN_UNIT_WIDTH = 64;
+const MIN_UNIT_WIDTH = 84;
 
 interface SecondsFieldProps extends Pick<InputProps, 'ref' | 'invalid' | 'onBlur'> {
   /** What is being timed, for screen readers. */
