@@ -1,14 +1,29 @@
+import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { PlayerState } from '@/domain/player/types';
 import { useSessionStore } from '@/state/session/store';
 
-/** Renders again only when the selection changes, so that a tick redraws the countdown alone. */
+/**
+ * Renders again only when the selection changes, so that a tick redraws the countdown alone.
+ * The store's own hook would render in a microtask, ahead of the speech that the same event starts.
+ */
 export function usePlayer<Selection>(select: (player: PlayerState) => Selection): Selection {
-  return useSessionStore(
-    useShallow(({ session }) => {
-      if (!session) throw new Error('usePlayer() requires a session in the session store.');
-      return select(session.player);
-    }),
-  );
+  const selectShallow = useShallow(select);
+  const [selection, setSelection] = useState(() => {
+    const { session } = useSessionStore.getState();
+    if (!session) throw new Error('usePlayer() requires a session in the session store.');
+    return selectShallow(session.player);
+  });
+
+  useEffect(() => {
+    function updateSelection(): void {
+      const { session } = useSessionStore.getState();
+      if (session) setSelection(selectShallow(session.player));
+    }
+    updateSelection();
+    return useSessionStore.subscribe(updateSelection);
+  }, [selectShallow]);
+
+  return selection;
 }
