@@ -16,7 +16,7 @@ const POSTER_LAYOUTS: readonly HeroLayout[] = [
 ];
 
 /** Keeps room for the lines below a short title. */
-const MIN_LETTER_COUNT = 9;
+const MIN_LETTER_COUNT = 8;
 /** The screen's gutters, the card's padding and the gap beside the poster. */
 const HORIZONTAL_SPACING = 4 * SPACING.lg + SPACING.md;
 

@@ -80,8 +80,8 @@ export function getMaxFontScale(variant: TextVariant): number | undefined {
 
 /** Latin, Greek and Cyrillic. The other scripts have short words, or break anywhere. */
 const WORD = /[A-Za-z\u00c0-\u052f]+/g;
-/** In ems: a little above the mean of Inter semibold. */
-const LETTER_WIDTH = 0.62;
+/** In ems: the mean of a word with wide letters, in Inter semibold. */
+const LETTER_WIDTH = 0.66;
 
 export function getLongestWordLength(text: string): number {
   return Math.max(0, ...(text.match(WORD) ?? []).map((word) => word.length));
