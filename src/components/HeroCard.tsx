@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card } from './Card';
 import { useTheme } from '@/theme';
+
+import { Card } from './Card';
 
 export function HeroCard({ children }: { children: ReactNode }) {
   const { spacing } = useTheme();
