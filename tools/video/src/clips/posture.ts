@@ -12,7 +12,7 @@ const UPRIGHT: Pose = { upperBackFlex: -3, shoulderSqueeze: 0.4, chinTuck: 0.3, 
 
 const FOREARM_ON_THIGH: PlacedArm = {
   space: 'room',
-  wrist: [10, 64.5, 49],
+  wrist: [10, 62, 47.5],
   elbow: [-0.1, -1, -0.4],
   palm: [-1, -0.3, 0],
 };
@@ -108,8 +108,8 @@ export const POSTURE_CLIPS: ClipDefinitions = {
   },
   foreheadPress: {
     camera: { azimuth: 68, shot: 'chest' },
-    start: { rightArm: { touch: 'forehead', contact: 'fingertips', heelLift: 20 } },
-    move: [{ rightArm: { touch: 'forehead' } }],
+    start: { rightArm: { touch: 'forehead', elbow: [0.8, -1, 0.4] } },
+    move: [{ rightArm: { touch: 'forehead' }, headFlex: 2 }],
     arrows: [createPressArrow(0, [-18, 5]), createPressArrow(180, [23, 7])],
     muscles: { sternocleidomastoid: 'both' },
   },
@@ -122,16 +122,16 @@ export const POSTURE_CLIPS: ClipDefinitions = {
   },
   sideHeadPress: {
     camera: { azimuth: 0, shot: 'chest' },
-    start: { leftArm: { touch: 'sideOfHead', contact: 'fingertips', heelLift: 20 } },
-    move: [{ leftArm: { touch: 'sideOfHead' } }],
+    start: { leftArm: { touch: 'sideOfHead', elbow: [1, -0.5, 0.9] } },
+    move: [{ leftArm: { touch: 'sideOfHead' }, headSide: 2 }],
     arrows: [createPressArrow(0, [-20, 8]), createPressArrow(180, [17, 8])],
     muscles: { sideOfNeck: 'left' },
     leftSide: ['leftHand', 'up'],
   },
   turnPress: {
     camera: { azimuth: -8, shot: 'chest' },
-    start: { leftArm: { touch: 'cheek', contact: 'fingertips', heelLift: 15 } },
-    move: [{ leftArm: { touch: 'cheek', shift: [0, 2, 0] } }],
+    start: { leftArm: { touch: 'cheek', shift: [0, 2, 0] } },
+    move: [{ headTurn: 2 }],
     arrows: [
       createPressArrow(0, [-18, 0]),
       { at: 'crown', arc: [-15, -175], radius: 10, flatten: 0.3, shift: [0, 8] },
@@ -161,9 +161,9 @@ export const POSTURE_CLIPS: ClipDefinitions = {
     muscles: { backExtensors: 'both', neckExtensors: 'both' },
   },
   neckLift: {
-    camera: { azimuth: 96, elevation: 10, shot: 'thighs' },
+    camera: { azimuth: 96, elevation: 18, shot: 'thighs' },
     stool: true,
-    start: { hipHinge: 36, lowerBackFlex: 4, headFlex: 38, arms: FOREARM_ON_THIGH },
+    start: { hipHinge: 34.5, lowerBackFlex: 4, headFlex: 38, arms: FOREARM_ON_THIGH },
     move: [{ headFlex: -3, chinTuck: 0.5 }],
     arrows: [{ at: 'head', arc: [-15, 40], radius: 23 }],
     muscles: { neckExtensors: 'both' },

@@ -7,6 +7,8 @@ const ON_SKULL_BASE: TouchingArm = {
   touch: 'skullBase',
   contact: 'fingertips',
   elbow: [0.7, -0.3, 1],
+  hand: 'relaxed',
+  heelLift: 22,
 };
 const DANGLING: AimedArm = { space: 'room', upperArm: [0.14, -1, -0.18], palm: [-1, 0, 0] };
 
@@ -86,7 +88,7 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
     muscles: { jaw: 'both' },
   },
   eyePalming: {
-    camera: { azimuth: 28, shot: 'waist' },
+    camera: { azimuth: 12, shot: 'waist' },
     start: { eyesClosed: 1 },
     move: [
       {
@@ -97,7 +99,7 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
           hand: 'cupped',
         },
       },
-      { arms: { touch: 'eye' } },
+      { arms: { touch: 'eye', shift: [-0.6, -1.5, 0], hand: 'cupped' } },
     ],
     arrows: [{ at: 'head', arc: [-25, 5], radius: 36 }],
     muscles: {},
@@ -119,8 +121,8 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
   },
   skullBaseMassage: {
     camera: { azimuth: 180, shot: 'chest' },
-    start: { arms: { ...ON_SKULL_BASE, shift: [-1, 0, 0] }, headNod: 6 },
-    move: [{ arms: { ...ON_SKULL_BASE, shift: [2.5, 0, 1] } }],
+    start: { arms: { ...ON_SKULL_BASE, shift: [-1.5, 1.5, 0] }, headNod: 6 },
+    move: [{ arms: { ...ON_SKULL_BASE, shift: [1.8, 1.5, 0.5] } }],
     arrows: [
       { at: 'head', angle: 180, length: 10, shift: [-17, 9] },
       { at: 'head', angle: 0, length: 10, shift: [17, 9] },
@@ -147,11 +149,8 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
       shoulderSqueeze: -0.6,
     },
     move: [{ lowerBackFlex: 10, upperBackFlex: 3, headFlex: 20, eyesClosed: 1 }],
-    arrows: [
-      { at: 'leftShoulder', angle: 0, length: 10, shift: [-18, 0] },
-      { at: 'rightShoulder', angle: 180, length: 10, shift: [20, 0] },
-    ],
-    muscles: { rearShoulder: 'both', rhomboids: 'both' },
+    arrows: [{ at: 'head', arc: [35, -5], radius: 21 }],
+    muscles: { upperTrapezius: 'both', rhomboids: 'both' },
   },
   fistRelease: {
     camera: { azimuth: 42, shot: 'waist' },

@@ -16,11 +16,12 @@ const FOREARM_ON_WALL = {
   hand: 'flat',
 } as const;
 const CLASPED_BEHIND: PlacedArm = {
-  wrist: [3.6, -36, -16],
+  wrist: [4.4, -36, -16.5],
   elbow: [1, 0, -0.6],
+  straighten: [0, -1, 0],
   palm: [-1, 0, 0],
   fingers: [-0.15, -1, -0.45],
-  hand: 'squeezing',
+  hand: 'cupped',
 };
 
 export const UPPER_BACK_CLIPS: ClipDefinitions = {
@@ -103,7 +104,7 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
     camera: { azimuth: 0, shot: 'waist' },
     start: {
       arms: {
-        upperArm: [-0.25, -0.2, 1],
+        upperArm: [-0.44, -0.2, 1],
         forearm: [-0.08, 1, 0.1],
         palm: [-1, 0, 0],
         hand: 'flat',
@@ -184,12 +185,17 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
   },
   wallSlide: {
     camera: { azimuth: 115, shot: 'thighs' },
-    wall: { side: 'front', distance: 29.5 },
+    wall: { side: 'front', distance: 27.3 },
     start: {
-      arms: { ...FOREARM_ON_WALL, wrist: [17, 144, 25], fingers: [0, 1, -0.1] },
-      shoulderSqueeze: -0.3,
+      arms: { ...FOREARM_ON_WALL, wrist: [17, 139, 21.5], fingers: [0, 1, -0.1] },
+      shoulderSqueeze: 0.35,
     },
-    move: [{ arms: { ...FOREARM_ON_WALL, wrist: [22, 167, 23.5], fingers: [0.1, 1, 0.05] } }],
+    move: [
+      {
+        arms: { ...FOREARM_ON_WALL, wrist: [20, 164, 22], fingers: [0.1, 1, -0.1] },
+        shoulderSqueeze: -0.6,
+      },
+    ],
     arrows: [{ at: 'leftHand', angle: 90, length: 28, shift: [-56, -12] }],
     muscles: { serratus: 'both', lowerTrapezius: 'both' },
   },
@@ -211,7 +217,7 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
       {
         arms: {
           ...CLASPED_BEHIND,
-          wrist: [3.6, -30, -29],
+          wrist: [4.4, -30, -29],
           straighten: [0, -1, -0.6],
           fingers: [-0.15, -1, -0.8],
         },
