@@ -1,4 +1,4 @@
-import { getButton, openApp, runDevAction, startGentleStart } from './support/app';
+import { openApp, runDevAction, startGentleStart } from './support/app';
 import { expect, test } from './support/fixtures';
 import { collectInEachLanguage, readMessages } from './support/languages';
 import { findLayoutFaults } from './support/layoutFaults';
@@ -60,10 +60,14 @@ for (const viewport of [
 
     test('of an exercise title or the ring text in the Player', async ({ page }) => {
       await openApp(page);
+      // An utterance that never ends keeps the Listen icon beside the ring text.
+      await page.evaluate(
+        () => void (speechSynthesis.speak = () => (speechSynthesis.speaking = true)),
+      );
       await startGentleStart(page);
-      await getButton(page, 'Pause').click();
-      await expectWholeWords(page.getByTestId('player-name'), listExerciseTitles);
+      await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
       await expectWholeWords(page.getByTestId('player-status'), listRingTexts);
+      await expectWholeWords(page.getByTestId('player-name'), listExerciseTitles);
     });
 
     test('of a session title in its program', async ({ page }) => {

@@ -92,6 +92,13 @@ export function CountdownRing() {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   overlay: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.pill },
   content: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    maxWidth: '100%',
+  },
   pressed: { borderWidth: sizes.border, borderColor: colors.primary },
 }));
