@@ -27,7 +27,6 @@ export function DisclaimerStep({
   const { height } = useWindowDimensions();
   const footer = (
     <>
-      {' '}
       <Row
         role="checkbox"
         variant="card"
