@@ -5,9 +5,9 @@ import { Touchable } from './Touchable';
 let firstTapTime = 0;
 
 test.each([
-  ['on another control in the same spot', 'second', { delayMs: 200, pageY: 10 }, 1],
+  ['on another control at the same position', 'second', { delayMs: 200, pageY: 10 }, 1],
   ['on the same control', 'first', { delayMs: 200, pageY: 0 }, 2],
-  ['in another spot', 'second', { delayMs: 200, pageY: 60 }, 2],
+  ['at another position', 'second', { delayMs: 200, pageY: 60 }, 2],
   ['after 400 ms', 'second', { delayMs: 400, pageY: 0 }, 2],
 ])(
   'a second tap %s gives the expected press count',

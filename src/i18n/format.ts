@@ -51,13 +51,13 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
   );
   const timeOptions = getTimeOptions(uses24HourClock);
 
-  const number = (value: number) => getNumberFormat({}).format(value);
-  const date = (localDate: LocalDate, style: DateStyle) =>
+  const formatNumber = (value: number) => getNumberFormat({}).format(value);
+  const formatDate = (localDate: LocalDate, style: DateStyle) =>
     getDateFormat(DATE_STYLES[style]).format(new Date(localDate));
 
   return {
-    number,
-    date,
+    number: formatNumber,
+    date: formatDate,
     /** Exactly one fraction digit. */
     decimal: (value: number) =>
       getNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(value),
@@ -66,10 +66,10 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
     /** m:ss */
     duration: (totalSeconds: number) => {
       const seconds = getNumberFormat({ minimumIntegerDigits: 2 }).format(totalSeconds % 60);
-      return `${number(Math.floor(totalSeconds / 60))}:${seconds}`;
+      return `${formatNumber(Math.floor(totalSeconds / 60))}:${seconds}`;
     },
     weekday: (weekday: Weekday, style: DateStyle) =>
-      date(addDays(REFERENCE_SUNDAY, weekday), style),
+      formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     /** The wall-clock time where `time` was recorded. */
     time: (time: ZonedTime) => getDateFormat(timeOptions).format(toWallClock(time)),
     /** `time` is HH:mm. */
