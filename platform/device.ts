@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import type { Device } from '@/services/device';
 
@@ -13,6 +13,9 @@ export const device: Device = {
     uses24HourClock: getCalendars()[0].uses24hourClock,
   }),
   createUuid: randomUUID,
+  // react-native-web always answers true.
+  isScreenReaderEnabled: async () =>
+    Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled(),
   addForegroundListener(listener) {
     AppState.addEventListener('change', (status) => {
       if (status === 'active') listener();

@@ -11,6 +11,8 @@ export interface DeviceLocale {
 export interface Device {
   getLocale(): DeviceLocale;
   createUuid(): string;
+  /** False where the platform cannot tell. */
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Calls `listener` each time the app returns to the foreground, until the process ends. */
   addForegroundListener(listener: () => void): void;
 }

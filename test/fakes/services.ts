@@ -21,6 +21,7 @@ export async function createFakeServices(overrides = {}) {
       locale: { localeTags: ['en-GB'], firstWeekday: 1, uses24HourClock: true },
       emitForeground: () => foregroundListeners.forEach((listener) => listener()),
       getLocale: () => services.device.locale,
+      isScreenReaderEnabled: async () => false,
       createUuid: () => randomUUID(),
       addForegroundListener: (listener) => foregroundListeners.add(listener),
     },

@@ -60,6 +60,12 @@ test('the coach speaks a whole session in order', async () => {
   ]);
 });
 
+test('with a screen reader on, the coach lets it speak first', async () => {
+  services.device.isScreenReaderEnabled = async () => true;
+  await startAndRun(3000);
+  expect(services.speaker.utterances[0].at - getSession().header.startedAt).toBe(2500);
+});
+
 test('a slow voice is heard to its end', async () => {
   services.speaker.durationMs = 45_500;
   await expectAnnouncementToLast(45_500);

@@ -7,6 +7,8 @@ import { resolveLanguage } from '../language';
 import { useSettings } from '../settings';
 
 const VOICE_LIST_TIMEOUT_MS = 1500;
+/** Time for a screen reader to read the new screen or the pressed button. */
+const SCREEN_READER_DELAY_MS = 2500;
 
 export interface CoachVoice {
   readonly requestedLanguage: Language;
@@ -14,6 +16,8 @@ export interface CoachVoice {
   readonly selection: VoiceSelection | null;
   /** Translates into the language of `selection`. */
   readonly t: Translate;
+  /** The silence before each announcement. */
+  readonly announcementDelayMs: number;
 }
 
 let knownVoices: readonly Voice[] = [];
@@ -39,5 +43,7 @@ export async function loadCoachVoice(): Promise<CoachVoice> {
   const { localeTags } = getServices().device.getLocale();
   const selection = selectVoice(requestedLanguage, localeTags, knownVoices);
   const { t } = await loadTranslator(selection?.language ?? requestedLanguage);
-  return { requestedLanguage, selection, t };
+  const hasScreenReader = await getServices().device.isScreenReaderEnabled();
+  const announcementDelayMs = hasScreenReader ? SCREEN_READER_DELAY_MS : 0;
+  return { requestedLanguage, selection, t, announcementDelayMs };
 }

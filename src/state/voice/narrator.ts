@@ -35,15 +35,10 @@ export class Narrator {
   announceText(text: string, onEnd: () => void): void {
     this.stopSpeech();
     if (this.isAudible()) this.checkSelection();
-    if (!this.isAudible()) {
-      this.waitReadingTime(text, onEnd);
-      return;
-    }
-    this.cancelCurrent = speakWithWatchdog(this.createUtterance(text), (outcome) => {
-      if (outcome !== 'done') this.reportEngineFailure();
-      if (outcome === 'error') this.waitReadingTime(text, onEnd);
-      else onEnd();
-    });
+    const delayMs = this.voice.announcementDelayMs;
+    if (!this.isAudible()) this.startTimer(onEnd, estimateReadingMs(text));
+    else if (delayMs > 0) this.startTimer(() => this.speakAnnouncement(text, onEnd), delayMs);
+    else this.speakAnnouncement(text, onEnd);
   }
 
   /** Speaks a short cue that nothing waits for. */
@@ -63,8 +58,16 @@ export class Narrator {
     return { text, rate, language: this.voice.requestedLanguage, ...this.voice.selection };
   }
 
-  private waitReadingTime(text: string, onEnd: () => void): void {
-    const timer = setTimeout(onEnd, estimateReadingMs(text));
+  private speakAnnouncement(text: string, onEnd: () => void): void {
+    this.cancelCurrent = speakWithWatchdog(this.createUtterance(text), (outcome) => {
+      if (outcome !== 'done') this.reportEngineFailure();
+      if (outcome === 'error') this.startTimer(onEnd, estimateReadingMs(text));
+      else onEnd();
+    });
+  }
+
+  private startTimer(callback: () => void, delayMs: number): void {
+    const timer = setTimeout(callback, delayMs);
     this.cancelCurrent = () => clearTimeout(timer);
   }
 
