@@ -2,7 +2,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const layers = require('./tools/eslint/layers');
-const { RAW_STYLE_VALUES, UNSUPPORTED_INTL } = require('./tools/eslint/restrictedSyntax');
+const {
+  RAW_STYLE_VALUES,
+  STRAY_SPACE,
+  UNSUPPORTED_INTL,
+} = require('./tools/eslint/restrictedSyntax');
 
 const TEST_AND_STORY_FILES = ['**/*.test.*', '**/*.stories.*'];
 
@@ -40,7 +44,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': ['error', layers],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': ['error', ...RAW_STYLE_VALUES, ...UNSUPPORTED_INTL],
+      'no-restricted-syntax': ['error', ...RAW_STYLE_VALUES, ...UNSUPPORTED_INTL, STRAY_SPACE],
     },
   },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': ['error', ...UNSUPPORTED_INTL] } },

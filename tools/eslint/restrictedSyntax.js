@@ -28,4 +28,9 @@ const UNSUPPORTED_INTL = [
   },
 ];
 
-module.exports = { RAW_STYLE_VALUES, UNSUPPORTED_INTL };
+const STRAY_SPACE = {
+  selector: 'JSXExpressionContainer > Literal[value=" "]',
+  message: 'A string outside <Text> is an error on a phone, and messages are whole sentences.',
+};
+
+module.exports = { RAW_STYLE_VALUES, STRAY_SPACE, UNSUPPORTED_INTL };

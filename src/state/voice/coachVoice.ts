@@ -27,13 +27,13 @@ let voiceListRequest: Promise<void> | undefined;
 export function refreshVoiceList(): void {
   voiceListRequest = new Promise((resolve) => {
     setTimeout(resolve, VOICE_LIST_TIMEOUT_MS);
-    getServices()
+    void getServices()
       .speaker.listVoices()
       .catch(() => [])
       .then((voices) => {
         knownVoices = voices;
         resolve();
-      }, resolve);
+      });
   });
 }
 

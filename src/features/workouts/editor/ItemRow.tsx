@@ -50,7 +50,7 @@ export const ItemRow = memo(function ItemRow({
           <View style={styles.titleLine}>
             <Text variant="bodyStrong" testID="editor-item-title" style={styles.title}>
               {title}
-            </Text>{' '}
+            </Text>
             <IconButton
               icon="more-horiz"
               variant="plain"
