@@ -15,7 +15,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
-      'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`],
+      'import/internal-regex': '^@/',
       'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
     },
     rules: {
@@ -23,7 +23,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 
-import { registerApp } from '@/features/shell/registerApp';
 import { router } from 'expo-router';
+
+import { registerApp } from '@/features/shell/registerApp';
 
 import { registerDevPanelOpener } from './devMenu';
 import { routeContext } from './routeContext';

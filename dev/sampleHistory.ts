@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getExercise } from '@/content/exercises';
 import { FOCUS_PROGRAMS } from '@/content/programs';
 import { createComfortEntry, createDiaryStamp, type DiaryEntry } from '@/domain/diary';
@@ -8,7 +10,6 @@ import { summarizeProgress } from '@/domain/player/summary';
 import type { StepProgress } from '@/domain/player/types';
 import type { ProgramDay } from '@/domain/program';
 import type { SessionLog } from '@/domain/sessionLog';
-import { millisecondsInDay } from 'date-fns/constants';
 
 const SAMPLE_SESSIONS = FOCUS_PROGRAMS.flatMap(({ days }) => days);
 const SAMPLE_RATINGS = ['right', 'easy', 'right', null, 'hard'] as const;

@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -8,9 +12,6 @@ import { DIARY_LIMITS } from '@/domain/diary';
 import { getServices } from '@/services';
 import { findWidgetContent } from '@/services/widgets';
 import { useTimeStore } from '@/state/time';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { SurfaceRecorder } from '../standIns/surfaceRecorder';
 import { surfaceRecorder } from '../standIns/surfaces';

@@ -1,6 +1,7 @@
-import { useToday } from '@/state/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+
+import { useToday } from '@/state/time';
 
 import { devBilling } from '../standIns/devBilling';
 import type { StoreAccount } from '../standIns/localBilling';

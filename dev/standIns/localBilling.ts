@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { createStore } from 'zustand';
+
 import type { Subscription } from '@/domain/entitlement';
 import {
   BillingError,
@@ -7,8 +10,6 @@ import {
 } from '@/services/billing';
 import type { Clock } from '@/services/clock';
 import type { Flags } from '@/services/flags';
-import { millisecondsInDay } from 'date-fns/constants';
-import { createStore } from 'zustand';
 
 export const MONTHLY_PRODUCT_ID = 'napewell.pro.monthly';
 

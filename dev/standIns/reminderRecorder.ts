@@ -1,8 +1,9 @@
+import { create } from 'zustand';
+
 import type { Weekday } from '@/domain/localDate';
 import type { ReminderPermission } from '@/domain/reminders';
 import type { Flags } from '@/services/flags';
 import type { Reminders } from '@/services/reminders';
-import { create } from 'zustand';
 
 const STORAGE_KEY = 'dev.reminders';
 

@@ -1,9 +1,10 @@
+import { createStore } from 'zustand';
+
 import type { BackgroundState } from '@/services/backgroundSession';
 import type { LockScreenCommand, LockScreenContent } from '@/services/lockScreen';
 import type { InboxFile } from '@/services/shortcutInbox';
 import type { SurfaceServices } from '@/services/surfaces';
 import type { WidgetEntry } from '@/services/widgets';
-import { createStore } from 'zustand';
 
 interface RecordedSurfaces {
   readonly background: BackgroundState | null;

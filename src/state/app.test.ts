@@ -2,9 +2,9 @@ import Toast from 'react-native-toast-message';
 
 import { DatabaseLockedError } from '@/services/sql';
 
-import { launchApp, relaunchApp } from '../../test/appHarness';
 import { useAppStore } from './app';
 import { updateSettings, useSettings } from './settings';
+import { launchApp, relaunchApp } from '../../test/appHarness';
 
 let services;
 

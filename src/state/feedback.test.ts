@@ -2,13 +2,13 @@ import { adaptIntensity } from '@/domain/enrollment';
 import { isHardTwice } from '@/domain/sessionLog';
 import { diaryEntries } from '@/storage/schema';
 
-import { completeTodayWorkout, getSession, launchApp } from '../../test/appHarness';
 import { getDatabase } from './database';
 import { enrollInProgram } from './enrollments';
 import { submitFeedback } from './feedback';
 import { startTodayWorkout } from './session/start';
 import { getTodayWorkout } from './todayWorkout';
 import { useUserData } from './userData';
+import { completeTodayWorkout, getSession, launchApp } from '../../test/appHarness';
 
 beforeEach(async () => {
   await launchApp();

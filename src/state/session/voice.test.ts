@@ -6,9 +6,9 @@ import { getTranslator } from '@/i18n';
 
 import { advanceTime, getSession, launchApp } from '../../../test/appHarness';
 import { updateSettings } from '../settings';
-import { speakWithWatchdog } from '../voice/watchdog';
 import { startSession } from './start';
 import { sendPlayerCommand } from './store';
+import { speakWithWatchdog } from '../voice/watchdog';
 
 const ITEMS = [
   { exerciseId: 'chinTuck', seconds: 20, restSeconds: 5 },
