@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './tools/findChromium';
@@ -8,7 +10,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
