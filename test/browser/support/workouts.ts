@@ -40,6 +40,8 @@ export async function startDrag(target: Locator, offset: { x: number; y: number 
   await target.hover();
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
+  // A drag activates on a timer, and fails if the pointer moves first.
+  await page.clock.runFor(100);
   for (let step = 0; step <= stepCount; step += 1) {
     const fraction = step / stepCount;
     await page.mouse.move(
