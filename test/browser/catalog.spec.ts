@@ -34,6 +34,12 @@ test('the selection survives searching, filtering and a search with no results',
   await expect(getButton(page, 'Quick workout · 2 exercises')).toBeVisible();
 });
 
+test('the search button on Programs focuses the search field', async ({ page }) => {
+  await openApp(page, '/programs');
+  await getButton(page, 'Search exercises').click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('an exercise shows its clip, speaks its instruction and can be selected', async ({ page }) => {
   await openApp(page, '/exercises');
   await page.getByRole('radio', { name: 'Posture' }).click();

@@ -20,6 +20,10 @@ function openCatalog(): void {
   router.navigate('/exercises');
 }
 
+function openSearch(): void {
+  router.navigate('/exercises?focus=search');
+}
+
 export function ProgramsScreen() {
   const { t, format } = useTranslation();
   return (
@@ -29,7 +33,7 @@ export function ProgramsScreen() {
         t('programsTab.programCount', { count: PROGRAMS.length }),
         t('common.exerciseCount', { count: EXERCISES.length }),
       )}
-      trailing={<IconButton icon="search" label={t('programsTab.search')} onPress={openCatalog} />}
+      trailing={<IconButton icon="search" label={t('programsTab.search')} onPress={openSearch} />}
     >
       <MainPrograms />
       <SectionDivider />

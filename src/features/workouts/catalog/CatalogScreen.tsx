@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
@@ -12,11 +12,13 @@ function openDetails(exerciseId: string): void {
 
 export function CatalogScreen() {
   const { t, format } = useTranslation();
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
   const selectedIds = useQuickExerciseIds();
   const countLabel = t('common.exerciseCount', { count: selectedIds.length });
   return (
     <ExercisePicker
       title={t('catalog.title')}
+      autoFocusSearch={focus === 'search'}
       selectedIds={selectedIds}
       action={{
         label: format.labels(t('common.quickWorkout'), countLabel),

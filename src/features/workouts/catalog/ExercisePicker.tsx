@@ -26,6 +26,7 @@ interface ExercisePickerProps extends Pick<
   InnerScreenProps,
   'title' | 'onBack' | 'backKind' | 'role'
 > {
+  autoFocusSearch?: boolean;
   selectedIds: readonly string[];
   /** Shown once an exercise is selected. */
   action: ButtonAction;
@@ -36,6 +37,7 @@ interface ExercisePickerProps extends Pick<
 
 /** The searchable catalog. The caller owns the selection, so no filter can change it. */
 export function ExercisePicker({
+  autoFocusSearch,
   selectedIds,
   action,
   onToggle,
@@ -70,6 +72,7 @@ export function ExercisePicker({
         <>
           <SearchField
             label={t('catalog.search', { count: EXERCISES.length })}
+            autoFocus={autoFocusSearch}
             value={query}
             maxLength={MAX_QUERY_LENGTH}
             onChangeText={setQuery}
