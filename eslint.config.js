@@ -10,6 +10,12 @@ const {
 
 const TEST_AND_STORY_FILES = ['**/*.test.*', '**/*.stories.*'];
 
+const DRIZZLE_IMPORTS = {
+  group: ['drizzle-orm', '@/storage/schema', '@/storage/repositories'],
+  allowTypeImports: true,
+  message: 'Use the `db` of a read or write. A static import loads Drizzle at start-up.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'build', 'ios', 'android', 'test-results']),
   expoConfig,
@@ -44,6 +50,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', layers],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-syntax': ['error', ...RAW_STYLE_VALUES, ...UNSUPPORTED_INTL, STRAY_SPACE],
+    },
+  },
+  {
+    files: ['{app,src,platform}/**/*.{ts,tsx}'],
+    ignores: ['src/storage/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DRIZZLE_IMPORTS] }],
     },
   },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': ['error', ...UNSUPPORTED_INTL] } },

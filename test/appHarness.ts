@@ -3,7 +3,7 @@ import { getDatabase } from '@/state/database';
 import { acceptDisclaimer } from '@/state/disclaimer';
 import { startTodayWorkout } from '@/state/session/start';
 import { useSessionStore } from '@/state/session/store';
-import { sessionLogs } from '@/storage/schema';
+import { getFirstRecentDate } from '@/state/userData';
 
 import { createFakeServices } from './fakes/services';
 
@@ -40,8 +40,12 @@ export function getSession() {
   return useSessionStore.getState().session;
 }
 
+export function readStartupData() {
+  return getDatabase().readStartupData(getFirstRecentDate());
+}
+
 export function readSessionLogs() {
-  return getDatabase().read(async (db) => db.select().from(sessionLogs));
+  return getDatabase().read(async (db) => (await db.userRecords.selectAll()).sessionLogs);
 }
 
 export async function completeTodayWorkout() {

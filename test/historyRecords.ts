@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { createComfortEntry, createDiaryStamp } from '@/domain/diary';
 import { writeUserData } from '@/state/userData';
-import { insertDiaryEntry } from '@/storage/diaryEntries';
-import { insertSessionLog } from '@/storage/sessionLogs';
 
 /** A completed five-minute session at 09:00 UTC. */
 export function buildLog(localDate: string, overrides = {}) {
@@ -32,7 +30,7 @@ export function buildEntry(localDate: string, overrides = {}) {
 
 export function storeHistory({ logs = [], entries = [] }) {
   return writeUserData(async (db) => {
-    for (const log of logs) await insertSessionLog(db, log);
-    for (const entry of entries) await insertDiaryEntry(db, entry);
+    for (const log of logs) await db.sessionLogs.insert(log);
+    for (const entry of entries) await db.diaryEntries.insert(entry);
   });
 }

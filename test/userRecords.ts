@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getDatabase } from '@/state/database';
-import { selectUserRecords } from '@/storage/userRecords';
 
 import { advanceTime, launchApp } from './appHarness';
 import { createFakeFiles } from './fakes/files';
@@ -18,7 +17,7 @@ export function readBackupFixture() {
 }
 
 export function readUserRecords() {
-  return getDatabase().read(selectUserRecords);
+  return getDatabase().read((db) => db.userRecords.selectAll());
 }
 
 /** Launches on the fixture database, in which every table has a row. */

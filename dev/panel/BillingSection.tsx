@@ -9,7 +9,6 @@ import { requestSubscription, saveSubscription, useProStatus } from '@/state/ent
 import { goBack } from '@/state/navigation';
 import { useAsyncAction } from '@/state/useAsyncAction';
 import { writeUserData } from '@/state/userData';
-import { upsertEnrollment } from '@/storage/enrollments';
 
 import { useStoreAccount } from './useStoreAccount';
 import { devBilling } from '../standIns/devBilling';
@@ -44,7 +43,7 @@ async function simulateReinstall(): Promise<void> {
 async function jumpToLastFreeDay(): Promise<void> {
   const { id, freeDays } = getProgram(RECOMMENDED_PROGRAM_ID);
   const enrollment = await enrollInProgram(id);
-  await writeUserData((db) => upsertEnrollment(db, { ...enrollment, currentDay: freeDays }));
+  await writeUserData((db) => db.enrollments.upsert({ ...enrollment, currentDay: freeDays }));
 }
 
 export function BillingSection() {

@@ -7,7 +7,6 @@ import { Text } from '@/components/Text';
 import { getZonedTime, useToday } from '@/state/time';
 import { useAsyncAction } from '@/state/useAsyncAction';
 import { writeUserData } from '@/state/userData';
-import { diaryEntries, sessionLogs } from '@/storage/schema';
 
 import { createSampleHistory } from '../sampleHistory';
 import { moveToNextDay, resetClockOffset } from '../standIns/offsetClock';
@@ -19,8 +18,8 @@ const DELAYED_CALL_MS = 10_000;
 async function loadSampleHistory(): Promise<void> {
   const history = createSampleHistory(SAMPLE_DAY_COUNT, getZonedTime());
   await writeUserData(async (db) => {
-    await db.insert(sessionLogs).values(history.sessionLogs).onConflictDoNothing();
-    await db.insert(diaryEntries).values(history.diaryEntries).onConflictDoNothing();
+    for (const log of history.sessionLogs) await db.sessionLogs.insert(log);
+    for (const entry of history.diaryEntries) await db.diaryEntries.insert(entry);
   });
   Toast.show({ type: 'success', text1: 'Sample history loaded' });
 }

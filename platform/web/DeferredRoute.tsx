@@ -5,6 +5,7 @@ import { PendingScreen } from '@/components/PendingScreen';
 import type { RouteContext } from '@/features/shell/registerApp';
 import { useAppStore } from '@/state/app';
 import { goBack } from '@/state/navigation';
+import { importRepositories } from '@/storage/database';
 
 /** Leaves the first screen time to paint. */
 const PRELOAD_DELAY_MS = 500;
@@ -16,8 +17,8 @@ const useChunkStore = create<ChunkState>(() => ({ status: 'loading' }));
 function loadChunk(): void {
   if (useChunkStore.getState().status === 'ready') return;
   useChunkStore.setState({ status: 'loading' });
-  import('./allRoutes').then(
-    ({ allRoutes }) => useChunkStore.setState({ status: 'ready', routes: allRoutes }),
+  Promise.all([import('./allRoutes'), importRepositories()]).then(
+    ([{ allRoutes }]) => useChunkStore.setState({ status: 'ready', routes: allRoutes }),
     () => useChunkStore.setState({ status: 'error' }),
   );
 }

@@ -5,17 +5,17 @@ import { getServices, installServices, type Services } from '@/services';
 import { DatabaseLockedError } from '@/services/sql';
 import { DatabaseTooNewError } from '@/storage/migrate';
 
-import { openDatabase } from './database';
+import { getDatabase, openDatabase } from './database';
 import { loadDisclaimer } from './disclaimer';
-import { loadEntitlement, verifyEntitlementIfDue } from './entitlement';
+import { useEntitlement, verifyEntitlementIfDue } from './entitlement';
 import { applyInterfaceLanguage } from './language';
 import { startReminderSync } from './reminders';
-import { endExpiredSession, loadResumableSession } from './session/recovery';
+import { endExpiredSession } from './session/recovery';
 import { sendPlayerCommand, useSessionStore } from './session/store';
-import { loadSettings, useSettings } from './settings';
+import { setStoredSettings, useSettings } from './settings';
 import { startSystemSurfaces } from './surfaces';
 import { refreshTime, useTimeStore } from './time';
-import { loadUserData } from './userData';
+import { getFirstRecentDate, useUserData } from './userData';
 import { refreshVoiceList } from './voice/coachVoice';
 
 export type LoadFailure = 'databaseLocked' | 'databaseTooNew' | 'loadFailed';
@@ -49,6 +49,15 @@ function startBackgroundWork(): void {
   startSystemSurfaces();
 }
 
+async function loadStores(): Promise<void> {
+  const data = await getDatabase().readStartupData(getFirstRecentDate());
+  setStoredSettings(data.settings);
+  useEntitlement.setState(data.entitlement, true);
+  useUserData.setState(data.userData, true);
+  useSessionStore.setState({ session: null, resumable: data.checkpoint });
+  refreshTime();
+}
+
 function classifyLoadError(error: unknown): LoadFailure {
   if (error instanceof DatabaseLockedError) return 'databaseLocked';
   return error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'loadFailed';
@@ -58,14 +67,10 @@ function classifyLoadError(error: unknown): LoadFailure {
 export async function startApp(services: Services): Promise<void> {
   installServices(services);
   try {
-    refreshTime();
     await Promise.all([openDatabase(), loadDisclaimer()]);
-    await Promise.all([
-      loadSettings().then(applyInterfaceLanguage),
-      loadEntitlement(),
-      loadUserData(),
-      loadResumableSession(),
-    ]);
+    await loadStores();
+    await applyInterfaceLanguage();
+    await endExpiredSession();
   } catch (error) {
     // The error screen uses the device language, or English if that fails to load too.
     await applyInterfaceLanguage().catch(() => undefined);

@@ -2,7 +2,6 @@ import { BACKUP_FORMAT, type Backup, type RecordCounts } from '@/domain/backup';
 import { toLocalDate } from '@/domain/localDate';
 import { getServices } from '@/services';
 import { assertBackupSize, parseBackup, serializeBackup } from '@/storage/backupFile';
-import { replaceUserRecords, selectRecordCounts, selectUserRecords } from '@/storage/userRecords';
 
 import { getDatabase } from './database';
 import { overwriteUserData } from './overwriteUserData';
@@ -17,7 +16,7 @@ export interface RestorePreview {
 
 export async function exportBackup(): Promise<void> {
   const now = getZonedTime();
-  const records = await getDatabase().read(selectUserRecords);
+  const records = await getDatabase().read((db) => db.userRecords.selectAll());
   await getServices().files.exportFile({
     name: `${BACKUP_FORMAT}-${toLocalDate(now)}.json`,
     mimeType: 'application/json',
@@ -32,7 +31,10 @@ export async function pickBackup(): Promise<RestorePreview | null> {
   try {
     assertBackupSize(file.sizeBytes);
     const backup = parseBackup(await file.readBytes());
-    return { backup, deviceCounts: await getDatabase().read(selectRecordCounts) };
+    return {
+      backup,
+      deviceCounts: await getDatabase().read((db) => db.userRecords.selectCounts()),
+    };
   } finally {
     file.release();
   }
@@ -40,7 +42,7 @@ export async function pickBackup(): Promise<RestorePreview | null> {
 
 /** A rejection means that nothing changed. */
 export async function restoreBackup(backup: Backup): Promise<void> {
-  await overwriteUserData((db) => replaceUserRecords(db, backup));
+  await overwriteUserData((db) => db.userRecords.replaceAll(backup));
   await syncReminders();
   // The permission does not move to a new phone with the settings.
   if (backup.settings.reminderOn) await requestReminderPermission();

@@ -1,14 +1,13 @@
 import { formatDiaryCsv } from '@/domain/csvExport';
 import { toLocalDate } from '@/domain/localDate';
 import { getServices } from '@/services';
-import { selectAllDiaryEntries } from '@/storage/userRecords';
 
 import { getDatabase } from './database';
 import { getZonedTime } from './time';
 import { showToast } from './toast';
 
 export async function exportDiaryCsv(): Promise<void> {
-  const entries = await getDatabase().read(selectAllDiaryEntries);
+  const entries = await getDatabase().read((db) => db.userRecords.selectDiaryEntries());
   if (entries.length === 0) {
     showToast('info', 'data.diaryEmpty');
     return;

@@ -1,5 +1,4 @@
 import { getServices } from '@/services';
-import { deleteUserRecords } from '@/storage/userRecords';
 
 import { resetDisclaimer } from './disclaimer';
 import { overwriteUserData } from './overwriteUserData';
@@ -13,7 +12,7 @@ import { clearShortcutInbox } from './shortcuts';
 export async function deleteAllData(): Promise<void> {
   await getServices().files.deleteTemporaryFiles();
   await clearShortcutInbox();
-  await overwriteUserData(deleteUserRecords);
+  await overwriteUserData((db) => db.userRecords.deleteAll());
   await syncReminders();
   await resetDisclaimer();
 }

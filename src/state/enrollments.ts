@@ -2,7 +2,6 @@ import { getProgram, type ProgramTextKey } from '@/content/programs';
 import { createEnrollment, selectCurrentEnrollment, type Enrollment } from '@/domain/enrollment';
 import type { EnrolledProgram } from '@/domain/todayWorkout';
 import { getServices } from '@/services';
-import { selectEnrollments, upsertEnrollment } from '@/storage/enrollments';
 
 import { writeUserData } from './userData';
 
@@ -34,11 +33,10 @@ export async function enrollInProgram(programId: string): Promise<Enrollment> {
   const { device, clock } = getServices();
   const created = createEnrollment(device.createUuid(), programId, clock.now());
   await writeUserData(async (db) => {
-    const replaced = isMainProgram(programId) && findMainProgram(await selectEnrollments(db));
-    if (replaced && replaced.enrollment.status === 'active') {
-      await upsertEnrollment(db, { ...replaced.enrollment, status: 'abandoned' });
-    }
-    await upsertEnrollment(db, created);
+    const replaced =
+      isMainProgram(programId) && findMainProgram(await db.enrollments.selectActive());
+    if (replaced) await db.enrollments.upsert({ ...replaced.enrollment, status: 'abandoned' });
+    await db.enrollments.upsert(created);
   });
   return created;
 }

@@ -12,7 +12,6 @@ import {
 } from '@/domain/entitlement';
 import { createTaskQueue } from '@/domain/taskQueue';
 import { getServices } from '@/services';
-import { replaceEntitlement, selectEntitlement } from '@/storage/entitlement';
 
 import { getDatabase } from './database';
 import { refreshTime, useTimeStore } from './time';
@@ -24,17 +23,13 @@ const enqueueStoreRequest = createTaskQueue();
 
 export const useEntitlement = create<Entitlement>(() => FREE_ENTITLEMENT);
 
-export async function loadEntitlement(): Promise<void> {
-  useEntitlement.setState(await getDatabase().read(selectEntitlement), true);
-}
-
 /** Applies and caches the store's answer. Null ends Pro. */
 export async function saveSubscription(subscription: Subscription | null): Promise<void> {
   const { clock, flags } = getServices();
   const entitlement = createEntitlement(subscription, clock.now());
   useEntitlement.setState(entitlement, true);
   try {
-    await getDatabase().write((db) => replaceEntitlement(db, entitlement));
+    await getDatabase().write((db) => db.entitlement.replace(entitlement));
     await flags.removeItem(PENDING_REQUEST_FLAG);
   } catch {
     // The answer holds in memory. The flag or the cache's age makes the next launch ask again.

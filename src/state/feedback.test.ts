@@ -1,6 +1,5 @@
 import { adaptIntensity } from '@/domain/enrollment';
 import { isHardTwice } from '@/domain/sessionLog';
-import { diaryEntries } from '@/storage/schema';
 
 import { getDatabase } from './database';
 import { enrollInProgram } from './enrollments';
@@ -21,7 +20,7 @@ async function completeAndRate(ratings) {
 }
 
 function readDiary() {
-  return getDatabase().read(async (db) => db.select().from(diaryEntries));
+  return getDatabase().read((db) => db.userRecords.selectDiaryEntries());
 }
 
 test.each([

@@ -2,9 +2,6 @@ import { createComfortEntry, createDiaryStamp } from '@/domain/diary';
 import { adaptIntensity } from '@/domain/enrollment';
 import type { Rating } from '@/domain/sessionLog';
 import type { Db } from '@/storage/database';
-import { insertDiaryEntry } from '@/storage/diaryEntries';
-import { selectEnrollment, upsertEnrollment } from '@/storage/enrollments';
-import { selectSessionLog, updateSessionRating } from '@/storage/sessionLogs';
 
 import { getZonedTime } from './time';
 import { writeUserData } from './userData';
@@ -16,13 +13,13 @@ export interface Feedback {
 }
 
 async function applyRating(db: Db, logId: string, rating: Rating): Promise<void> {
-  const log = await selectSessionLog(db, logId);
+  const log = await db.sessionLogs.selectById(logId);
   if (!log || log.feedback !== null) return;
-  await updateSessionRating(db, logId, rating);
-  const enrollment = await selectEnrollment(db, log.enrollmentId);
+  await db.sessionLogs.updateRating(logId, rating);
+  const enrollment = await db.enrollments.selectById(log.enrollmentId);
   if (!enrollment) return;
   const intensityPercent = adaptIntensity(enrollment.intensityPercent, rating);
-  await upsertEnrollment(db, { ...enrollment, intensityPercent });
+  await db.enrollments.upsert({ ...enrollment, intensityPercent });
 }
 
 /** Applies once per session: a second rating is ignored, and the diary entry reuses `logId`. */
@@ -32,6 +29,6 @@ export async function submitFeedback(logId: string, { rating, comfort }: Feedbac
     if (rating !== null) await applyRating(db, logId, rating);
     if (comfort === null) return;
     const stamp = createDiaryStamp(logId, getZonedTime(), 'app');
-    await insertDiaryEntry(db, createComfortEntry(stamp, comfort));
+    await db.diaryEntries.insert(createComfortEntry(stamp, comfort));
   });
 }

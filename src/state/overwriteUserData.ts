@@ -1,5 +1,4 @@
 import type { DbOperation } from '@/storage/database';
-import { selectSettings } from '@/storage/settings';
 
 import { isSessionOpen, useSessionStore } from './session/store';
 import { setStoredSettings } from './settings';
@@ -18,7 +17,7 @@ export async function overwriteUserData(operation: DbOperation<void>): Promise<v
     if (isSessionOpen(useSessionStore.getState().session)) {
       throw new SessionOpenError('User data cannot be overwritten while a session is open.');
     }
-    return selectSettings(db);
+    return db.settings.select();
   });
   useSessionStore.setState({ session: null, resumable: null });
   setStoredSettings(settings);

@@ -3,12 +3,16 @@ import Toast from 'react-native-toast-message';
 
 import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 import { BillingError } from '@/services/billing';
-import { selectEntitlement } from '@/storage/entitlement';
 
-import { getDatabase } from './database';
 import { useEntitlement } from './entitlement';
 import { manageSubscription, purchasePlan, restorePurchases } from './purchases';
-import { advanceTime, LAUNCH_TIME, launchApp, relaunchApp } from '../../test/appHarness';
+import {
+  advanceTime,
+  LAUNCH_TIME,
+  launchApp,
+  readStartupData,
+  relaunchApp,
+} from '../../test/appHarness';
 import { createFakeBilling } from '../../test/fakes/billing';
 
 const OFFLINE_MESSAGE = 'You are offline. Connect to the internet and try again.';
@@ -22,7 +26,7 @@ function getToastMessages() {
 
 async function expectEntitlement(expected) {
   expect(useEntitlement.getState()).toEqual(expected);
-  expect(await getDatabase().read(selectEntitlement)).toEqual(expected);
+  expect((await readStartupData()).entitlement).toEqual(expected);
 }
 
 beforeEach(async () => {
@@ -87,7 +91,7 @@ describe('a purchase whose cache write fails', () => {
   });
 
   test('unlocks Pro at once', async () => {
-    expect((await getDatabase().read(selectEntitlement)).isPro).toBe(false);
+    expect((await readStartupData()).entitlement.isPro).toBe(false);
     expect(useEntitlement.getState().isPro).toBe(true);
   });
 

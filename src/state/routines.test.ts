@@ -1,5 +1,4 @@
 import { routineSchema } from '@/domain/routineSchema';
-import { selectRoutines } from '@/storage/routines';
 
 import { getDatabase } from './database';
 import { removeRoutine, saveRoutine } from './routines';
@@ -12,7 +11,7 @@ let services;
 let routineId;
 
 function readRoutines() {
-  return getDatabase().read(selectRoutines);
+  return getDatabase().read((db) => db.routines.selectAll());
 }
 
 beforeEach(async () => {

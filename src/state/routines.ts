@@ -1,6 +1,5 @@
 import type { Routine } from '@/domain/routine';
 import { getServices } from '@/services';
-import { deleteRoutine, upsertRoutine } from '@/storage/routines';
 
 import { writeUserData } from './userData';
 
@@ -11,11 +10,11 @@ export async function saveRoutine(
 ): Promise<string> {
   const now = getServices().clock.now();
   await writeUserData((db) =>
-    upsertRoutine(db, { id, name, items, createdAt: now, updatedAt: now }),
+    db.routines.upsert({ id, name, items, createdAt: now, updatedAt: now }),
   );
   return id;
 }
 
 export function removeRoutine(id: string): Promise<void> {
-  return writeUserData((db) => deleteRoutine(db, id));
+  return writeUserData((db) => db.routines.delete(id));
 }

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { selectSettings, upsertSettings } from '@/storage/settings';
 
 import { getDatabase } from './database';
 import { showSaveError } from './toast';
@@ -17,16 +16,12 @@ export function setStoredSettings(settings: Settings): void {
   useSettings.setState(settings, true);
 }
 
-export async function loadSettings(): Promise<void> {
-  setStoredSettings(await getDatabase().read(selectSettings));
-}
-
 /** Applies `changes` at once. If the write fails, reverts them and tells the user. */
 export async function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
   pendingWriteCount += 1;
   try {
-    await getDatabase().write((db) => upsertSettings(db, changes));
+    await getDatabase().write((db) => db.settings.upsert(changes));
     storedSettings = { ...storedSettings, ...changes };
   } catch {
     showSaveError();

@@ -1,5 +1,3 @@
-import { diaryEntries } from '@/storage/schema';
-
 import { getDatabase } from './database';
 import { resetDisclaimer } from './disclaimer';
 import { sendPlayerCommand } from './session/store';
@@ -15,7 +13,7 @@ async function sendMessage(fields, name = `${fields.id}.json`) {
 }
 
 function readDiary() {
-  return getDatabase().read(async (db) => db.select().from(diaryEntries));
+  return getDatabase().read((db) => db.userRecords.selectDiaryEntries());
 }
 
 function failDiaryInserts() {

@@ -2,7 +2,6 @@ import { createPainEntry, isStartExpired, parseShortcutMessage } from '@/domain/
 import { createTaskQueue } from '@/domain/taskQueue';
 import { getServices } from '@/services';
 import type { InboxFile, ShortcutInbox } from '@/services/shortcutInbox';
-import { insertDiaryEntry } from '@/storage/diaryEntries';
 
 import { startTodayWorkout } from './session/start';
 import { sendPlayerCommand, useSessionStore } from './session/store';
@@ -14,7 +13,7 @@ const enqueueTask = createTaskQueue();
 /** Stores one entry per `id`, however often it is called. `at` is in epoch milliseconds. */
 export function savePainLevel(report: { id: string; at: number; pain: number }): Promise<void> {
   const entry = createPainEntry(report.id, getZonedTime(report.at), report.pain);
-  return writeUserData((db) => insertDiaryEntry(db, entry));
+  return writeUserData((db) => db.diaryEntries.insert(entry));
 }
 
 /** Resolves false when the user has to see a screen first. */

@@ -1,7 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/localDate';
-import { selectDiaryPage } from '@/storage/diaryEntries';
 
 import { removeDiaryEntry } from './diary';
 import { PAGE_SIZE, usePagedQuery } from './usePagedQuery';
@@ -21,6 +20,7 @@ async function renderPagedEntries(entryCount) {
     buildEntry(addDays('2027-01-06', -index)),
   );
   await storeHistory({ entries });
+  const selectDiaryPage = (db, request) => db.diaryEntries.selectPage(request);
   const { result } = renderHook(() => usePagedQuery(selectDiaryPage));
   await runAndSettle();
   return { connection, entries, result };

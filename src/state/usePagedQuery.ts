@@ -1,11 +1,14 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { PageQuery } from '@/storage/paging';
+import type { Db } from '@/storage/database';
+import type { PageRequest } from '@/storage/repositories/paging';
 
 import { getDatabase } from './database';
 import { useUserData } from './userData';
 
 export const PAGE_SIZE = 30;
+
+export type PageQuery<Item> = (db: Db, request: PageRequest<Item>) => Promise<Item[]>;
 
 interface PagedResult<Item> {
   /** After an error, `items` holds what had loaded before it. */

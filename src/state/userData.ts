@@ -1,13 +1,8 @@
 import { create } from 'zustand';
 
-import type { Enrollment } from '@/domain/enrollment';
-import { addDays, toLocalDate } from '@/domain/localDate';
-import type { Rating } from '@/domain/sessionLog';
-import type { ActiveRange } from '@/domain/streak';
-import { selectActiveRanges, selectSessionCounts, type SessionCounts } from '@/storage/activity';
-import type { Db, DbOperation } from '@/storage/database';
-import { selectEnrollments } from '@/storage/enrollments';
-import { selectRecentRatings } from '@/storage/sessionLogs';
+import { addDays, toLocalDate, type LocalDate } from '@/domain/localDate';
+import type { DbOperation } from '@/storage/database';
+import type { UserData } from '@/storage/userData';
 
 import { getDatabase } from './database';
 import { getZonedTime } from './time';
@@ -15,17 +10,7 @@ import { getZonedTime } from './time';
 /** A week, plus the dates that westward travel can bring back. */
 const RECENT_DAY_COUNT = 9;
 
-/** What Today and the widgets need. The store holds a new object after every write. */
-export interface UserData {
-  /** Active and completed, newest first. */
-  readonly enrollments: readonly Enrollment[];
-  readonly activeRanges: readonly ActiveRange[];
-  /** Covers at least the current week. */
-  readonly recentSessionCounts: SessionCounts;
-  /** The last two answers, newest first. */
-  readonly recentRatings: readonly (Rating | null)[];
-}
-
+/** Holds a new object after every write. */
 export const useUserData = create<UserData>(() => ({
   enrollments: [],
   activeRanges: [],
@@ -33,19 +18,8 @@ export const useUserData = create<UserData>(() => ({
   recentRatings: [],
 }));
 
-async function selectUserData(db: Db): Promise<UserData> {
-  const firstDate = addDays(toLocalDate(getZonedTime()), -RECENT_DAY_COUNT);
-  const [enrollments, activeRanges, recentSessionCounts, recentRatings] = await Promise.all([
-    selectEnrollments(db),
-    selectActiveRanges(db),
-    selectSessionCounts(db, firstDate),
-    selectRecentRatings(db),
-  ]);
-  return { enrollments, activeRanges, recentSessionCounts, recentRatings };
-}
-
-export async function loadUserData(): Promise<void> {
-  useUserData.setState(await getDatabase().read(selectUserData), true);
+export function getFirstRecentDate(): LocalDate {
+  return addDays(toLocalDate(getZonedTime()), -RECENT_DAY_COUNT);
 }
 
 /**
@@ -54,7 +28,7 @@ export async function loadUserData(): Promise<void> {
  */
 export async function writeUserData<Result>(operation: DbOperation<Result>): Promise<Result> {
   const [result, userData] = await getDatabase().write(
-    async (db) => [await operation(db), await selectUserData(db)] as const,
+    async (db) => [await operation(db), await db.selectUserData(getFirstRecentDate())] as const,
   );
   useUserData.setState(userData, true);
   return result;

@@ -1,30 +1,43 @@
-import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
-import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
-
+import type { LocalDate } from '@/domain/localDate';
 import { createTaskQueue } from '@/domain/taskQueue';
-import type { SqlConnection, SqlValue } from '@/services/sql';
+import type { SqlConnection } from '@/services/sql';
 
-/** The database or a transaction on it. Every query function takes one first. */
-export type Db = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+import type { Db } from './repositories';
+import { selectStartupData, type StartupData } from './startupData';
+
+export type { Db };
 
 export type DbOperation<Result> = (db: Db) => Promise<Result>;
 
 /** An operation must use the `db` that it is given: a nested `read` or `write` would deadlock. */
 export interface Database {
+  readStartupData(firstRecentDate: LocalDate): Promise<StartupData>;
   read<Result>(operation: DbOperation<Result>): Promise<Result>;
   /** Runs `operation` in one transaction. */
   write<Result>(operation: DbOperation<Result>): Promise<Result>;
 }
 
+/** The only import of the repositories' code, which keeps Drizzle out of start-up. */
+export function importRepositories() {
+  return import('./repositories');
+}
+
 export function createDatabase(connection: SqlConnection): Database {
-  const db = drizzle(async (sql, parameters: SqlValue[], method) => {
-    const rows = await connection.executeStatement(sql, parameters);
-    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-  });
   // There is one connection, so an unqueued statement would join another operation's transaction.
   const enqueueTask = createTaskQueue();
+  let loadedDb: Db | undefined;
+
+  function runOperation<Result>(operation: DbOperation<Result>): Promise<Result> {
+    return enqueueTask(async () => {
+      loadedDb ??= (await importRepositories()).createDb(connection);
+      return operation(loadedDb);
+    });
+  }
+
   return {
-    read: (operation) => enqueueTask(() => operation(db)),
-    write: (operation) => enqueueTask(() => db.transaction(operation)),
+    readStartupData: (firstRecentDate) =>
+      enqueueTask(() => selectStartupData(connection, firstRecentDate)),
+    read: runOperation,
+    write: (operation) => runOperation((db) => db.runTransaction(() => operation(db))),
   };
 }

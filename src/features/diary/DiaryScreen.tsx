@@ -4,13 +4,15 @@ import { Button } from '@/components/Button';
 import { DatedList } from '@/components/DatedList';
 import { EmptyState } from '@/components/EmptyState';
 import { InnerScreen } from '@/components/InnerScreen';
+import type { DiaryEntry } from '@/domain/diary';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
 import { useToday } from '@/state/time';
-import { usePagedQuery } from '@/state/usePagedQuery';
-import { selectDiaryPage } from '@/storage/diaryEntries';
+import { usePagedQuery, type PageQuery } from '@/state/usePagedQuery';
 
 import { EntryCard } from './EntryCard';
+
+const selectDiaryPage: PageQuery<DiaryEntry> = (db, request) => db.diaryEntries.selectPage(request);
 
 export function DiaryScreen() {
   const { t } = useTranslation();

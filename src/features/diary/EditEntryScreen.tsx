@@ -7,7 +7,6 @@ import { useTranslation } from '@/i18n';
 import { goBack, goToToday } from '@/state/navigation';
 import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
-import { selectDiaryEntry } from '@/storage/diaryEntries';
 
 import { EntryForm } from './EntryForm';
 import { getEntryDateLabel } from './entryLabels';
@@ -15,7 +14,9 @@ import { getEntryDateLabel } from './entryLabels';
 export function EditEntryScreen() {
   const translator = useTranslation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const query = useStoredQuery(useCallback((db: Db) => selectDiaryEntry(db, entryId), [entryId]));
+  const query = useStoredQuery(
+    useCallback((db: Db) => db.diaryEntries.selectById(entryId), [entryId]),
+  );
   if (query.status !== 'ready')
     return <PendingScreen status={query.status} onRetry={query.retry} onBack={goBack} />;
   if (!query.data) return <NotFoundScreen onGoToToday={goToToday} />;

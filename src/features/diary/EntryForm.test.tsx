@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import { getDatabase } from '@/state/database';
-import { selectDiaryPage } from '@/storage/diaryEntries';
 
 import { EntryForm } from './EntryForm';
 import { advanceTime, launchApp, LAUNCH_TIME } from '../../../test/appHarness';
@@ -34,7 +33,7 @@ function pressSave() {
 }
 
 function readEntries() {
-  return getDatabase().read((db) => selectDiaryPage(db, { limit: 10 }));
+  return getDatabase().read((db) => db.diaryEntries.selectPage({ limit: 10 }));
 }
 
 test('a new entry gets the current time and local date', async () => {

@@ -13,7 +13,7 @@ import { requestAccess } from '@/state/navigation';
 import { usePlan } from '@/state/plans';
 import { getPlanSummary } from '@/state/session/labels';
 import { useStoredQuery } from '@/state/useStoredQuery';
-import { selectRoutines } from '@/storage/routines';
+import type { Db } from '@/storage/database';
 import { useTheme } from '@/theme';
 
 import { LockableRow } from './LockableRow';
@@ -21,6 +21,8 @@ import { LockableRow } from './LockableRow';
 async function openBuilder(): Promise<void> {
   if (await requestAccess({ kind: 'routine' })) router.navigate('/routines/new');
 }
+
+const selectRoutines = (db: Db) => db.routines.selectAll();
 
 export function MyRoutines() {
   const { t } = useTranslation();

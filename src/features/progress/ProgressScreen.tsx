@@ -12,13 +12,12 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { TabScreen, type TabScreenProps } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
 import { createChartWindow, type ChartRange } from '@/domain/chartWindow';
+import type { SessionLog } from '@/domain/sessionLog';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/state/time';
-import { usePagedQuery } from '@/state/usePagedQuery';
+import { usePagedQuery, type PageQuery } from '@/state/usePagedQuery';
 import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
-import { selectHistoryPage, selectHistoryTotals } from '@/storage/history';
-import { selectChartData } from '@/storage/historyCharts';
 import { useIsNarrow } from '@/theme';
 
 import { ComfortChart } from './charts/ComfortChart';
@@ -30,6 +29,9 @@ import { TotalsCard } from './TotalsCard';
 /** The charts fill the first screen, so few rows are needed for the first paint. */
 const INITIAL_ROW_COUNT = 3;
 
+const selectHistoryTotals = (db: Db) => db.history.selectTotals();
+const selectHistoryPage: PageQuery<SessionLog> = (db, request) => db.history.selectPage(request);
+
 export function ProgressScreen() {
   const { t, format } = useTranslation();
   const today = useToday();
@@ -37,7 +39,7 @@ export function ProgressScreen() {
   const totals = useStoredQuery(selectHistoryTotals);
   const history = usePagedQuery(selectHistoryPage);
   const chart = useStoredQuery(
-    useCallback((db: Db) => selectChartData(db, createChartWindow(range, today)), [range, today]),
+    useCallback((db: Db) => db.charts.selectData(createChartWindow(range, today)), [range, today]),
   );
 
   if (totals.status === 'error' || chart.status === 'error') {

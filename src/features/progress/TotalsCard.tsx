@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { StatTile } from '@/components/StatTile';
 import { useTranslation } from '@/i18n';
 import { useStreaks } from '@/state/useStreaks';
-import type { HistoryTotals } from '@/storage/history';
+import type { HistoryTotals } from '@/storage/repositories/history';
 import { createStyles, useIsVeryNarrow } from '@/theme';
 
 /** When the four figures do not fit on one line, each pair wraps into a column. */

@@ -1,9 +1,7 @@
 import { isResumable } from '@/domain/checkpoint';
 import { toLocalDate } from '@/domain/localDate';
 import { getServices } from '@/services';
-import { selectCheckpoint } from '@/storage/checkpoint';
 
-import { getDatabase } from '../database';
 import { getZonedTime } from '../time';
 import { showSaveError } from '../toast';
 import { saveSession } from './save';
@@ -39,12 +37,4 @@ async function endPausedSessionIfExpired(): Promise<void> {
 export async function endExpiredSession(): Promise<void> {
   await endResumableSessionIfExpired();
   await endPausedSessionIfExpired();
-}
-
-export async function loadResumableSession(): Promise<void> {
-  useSessionStore.setState({
-    session: null,
-    resumable: await getDatabase().read(selectCheckpoint),
-  });
-  await endResumableSessionIfExpired();
 }

@@ -5,7 +5,6 @@ import { getStepProgress, isAnnouncing } from '@/domain/player/selectors';
 import type { PlayerEvent, PlayerProgress, PlayerState } from '@/domain/player/types';
 import type { SessionHeader } from '@/domain/sessionLog';
 import { getServices } from '@/services';
-import { replaceCheckpoint } from '@/storage/checkpoint';
 
 import { getDatabase } from '../database';
 import { Coach } from './coach';
@@ -103,7 +102,7 @@ class SessionRunner {
     const checkpoint = this.createCheckpoint();
     this.checkpointedAt = checkpoint.savedAt;
     getDatabase()
-      .write((db) => replaceCheckpoint(db, checkpoint))
+      .write((db) => db.checkpoint.replace(checkpoint))
       // The session is intact in memory, and the final save reports a failure that persists.
       .catch(() => undefined);
   }

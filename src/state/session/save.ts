@@ -2,9 +2,6 @@ import { getProgram } from '@/content/programs';
 import { createSessionLog, type Checkpoint } from '@/domain/checkpoint';
 import { advanceEnrollment } from '@/domain/enrollment';
 import type { SessionLog } from '@/domain/sessionLog';
-import { deleteCheckpoint } from '@/storage/checkpoint';
-import { selectEnrollment, upsertEnrollment } from '@/storage/enrollments';
-import { insertSessionLog, selectSessionLog } from '@/storage/sessionLogs';
 
 import { writeUserData } from '../userData';
 
@@ -15,13 +12,13 @@ import { writeUserData } from '../userData';
 export async function saveSession(checkpoint: Checkpoint): Promise<SessionLog | null> {
   const log = createSessionLog(checkpoint);
   await writeUserData(async (db) => {
-    await deleteCheckpoint(db);
-    if (!log || (await selectSessionLog(db, log.id))) return;
-    await insertSessionLog(db, log);
-    const enrollment = await selectEnrollment(db, log.enrollmentId);
+    await db.checkpoint.delete();
+    if (!log || (await db.sessionLogs.selectById(log.id))) return;
+    await db.sessionLogs.insert(log);
+    const enrollment = await db.enrollments.selectById(log.enrollmentId);
     if (!enrollment) return;
     const { dayCount } = getProgram(enrollment.programId);
-    await upsertEnrollment(db, advanceEnrollment(enrollment, log, dayCount));
+    await db.enrollments.upsert(advanceEnrollment(enrollment, log, dayCount));
   });
   return log;
 }

@@ -1,6 +1,4 @@
 import { findWidgetContent } from '@/services/widgets';
-import { upsertEnrollment } from '@/storage/enrollments';
-import { selectUserRecords } from '@/storage/userRecords';
 
 import {
   advanceTime,
@@ -28,7 +26,7 @@ async function getContentAt(time = new Date().toISOString()) {
 
 function updateEnrollment(changes) {
   const [enrollment] = useUserData.getState().enrollments;
-  return writeUserData((db) => upsertEnrollment(db, { ...enrollment, ...changes }));
+  return writeUserData((db) => db.enrollments.upsert({ ...enrollment, ...changes }));
 }
 
 beforeEach(async () => {
@@ -116,7 +114,7 @@ describe('after all data is deleted', () => {
   beforeEach(async () => {
     app.services.files = { deleteTemporaryFiles: jest.fn() };
     await completeTodayWorkout();
-    records = await getDatabase().read(selectUserRecords);
+    records = await getDatabase().read((db) => db.userRecords.selectAll());
     await deleteAllData();
   });
 

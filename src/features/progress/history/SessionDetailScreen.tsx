@@ -10,7 +10,6 @@ import { useTranslation } from '@/i18n';
 import { goBack, goToToday } from '@/state/navigation';
 import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
-import { selectSessionLog } from '@/storage/sessionLogs';
 
 import { SessionOverview } from './SessionOverview';
 import { StepRow } from './StepRow';
@@ -22,7 +21,7 @@ export function SessionDetailScreen() {
     status,
     data: log,
     retry,
-  } = useStoredQuery(useCallback((db: Db) => selectSessionLog(db, logId), [logId]));
+  } = useStoredQuery(useCallback((db: Db) => db.sessionLogs.selectById(logId), [logId]));
   if (status !== 'ready') return <PendingScreen status={status} onRetry={retry} onBack={goBack} />;
   if (!log) return <NotFoundScreen onGoToToday={goToToday} />;
   return (

@@ -6,7 +6,6 @@ import { getTranslator } from '@/i18n';
 import { getDatabase } from '@/state/database';
 import { saveSubscription } from '@/state/entitlement';
 import { updateSettings } from '@/state/settings';
-import { selectRoutines } from '@/storage/routines';
 
 import { NewRoutineScreen } from './BuilderScreen';
 import { LAUNCH_TIME, launchApp } from '../../../../test/appHarness';
@@ -32,7 +31,7 @@ function pressButton(name) {
 
 async function waitForSavedRoutines() {
   await waitFor(() => expect(router.dismissTo).toHaveBeenCalled());
-  return getDatabase().read(selectRoutines);
+  return getDatabase().read((db) => db.routines.selectAll());
 }
 
 beforeEach(async () => {

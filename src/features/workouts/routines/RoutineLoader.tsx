@@ -7,7 +7,6 @@ import type { Routine } from '@/domain/routine';
 import { goBack, goToToday } from '@/state/navigation';
 import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
-import { selectRoutine } from '@/storage/routines';
 
 interface RoutineLoaderProps {
   component: ComponentType<{ routine: Routine }>;
@@ -16,7 +15,9 @@ interface RoutineLoaderProps {
 /** Renders `component` with the routine that the route's `routineId` names. */
 export function RoutineLoader({ component: Content }: RoutineLoaderProps) {
   const { routineId } = useLocalSearchParams<{ routineId: string }>();
-  const query = useStoredQuery(useCallback((db: Db) => selectRoutine(db, routineId), [routineId]));
+  const query = useStoredQuery(
+    useCallback((db: Db) => db.routines.selectById(routineId), [routineId]),
+  );
   if (query.status !== 'ready')
     return <PendingScreen status={query.status} onRetry={query.retry} onBack={goBack} />;
   if (!query.data) return <NotFoundScreen onGoToToday={goToToday} />;

@@ -1,15 +1,11 @@
 import { desc, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Db } from './database';
-
 export interface PageRequest<Item> {
   /** The last item of the previous page. Absent for the first page. */
   readonly after?: Item;
   readonly limit: number;
 }
-
-export type PageQuery<Item> = (db: Db, request: PageRequest<Item>) => Promise<Item[]>;
 
 /** The clauses of a descending keyset page. `keys` must identify a row, so that ties are stable. */
 export function createKeysetClauses<Key extends string>(

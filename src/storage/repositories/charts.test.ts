@@ -1,16 +1,15 @@
 import { createChartWindow } from '@/domain/chartWindow';
 import { getDatabase } from '@/state/database';
 
-import { selectChartData } from './historyCharts';
-import { launchApp } from '../../test/appHarness';
-import { buildEntry, buildLog, storeHistory } from '../../test/historyRecords';
+import { launchApp } from '../../../test/appHarness';
+import { buildEntry, buildLog, storeHistory } from '../../../test/historyRecords';
 
 const TODAY = '2027-01-07';
 
 beforeEach(() => launchApp());
 
 function readChart(range) {
-  return getDatabase().read((db) => selectChartData(db, createChartWindow(range, TODAY)));
+  return getDatabase().read((db) => db.charts.selectData(createChartWindow(range, TODAY)));
 }
 
 async function readSeries(range, name) {

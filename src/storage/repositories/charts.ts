@@ -4,8 +4,8 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { ChartData, ChartUnit, ChartWindow, ScaleMeans } from '@/domain/chartWindow';
 import type { LocalDate } from '@/domain/localDate';
 
-import type { Db } from './database';
-import { diaryEntries, sessionLogs } from './schema';
+import { diaryEntries, sessionLogs } from '../schema';
+import type { Orm } from './orm';
 
 const NO_MEANS: ScaleMeans = { comfort: null, stiffness: null };
 
@@ -24,18 +24,18 @@ function isInWindow(column: SQLiteColumn, { firstDate, lastDate }: ChartWindow) 
   return between(column, firstDate, lastDate);
 }
 
-function selectBucketCounts(db: Db, window: ChartWindow) {
+function selectBucketCounts(orm: Orm, window: ChartWindow) {
   const date = toBucketDate(sessionLogs.localDate, window.unit);
-  return db
+  return orm
     .select({ date, sessionCount: count() })
     .from(sessionLogs)
     .where(and(eq(sessionLogs.completed, true), isInWindow(sessionLogs.localDate, window)))
     .groupBy(date);
 }
 
-function selectBucketMeans(db: Db, window: ChartWindow) {
+function selectBucketMeans(orm: Orm, window: ChartWindow) {
   const date = toBucketDate(diaryEntries.localDate, window.unit);
-  return db
+  return orm
     .select({ date, ...MEAN_COLUMNS })
     .from(diaryEntries)
     .where(isInWindow(diaryEntries.localDate, window))
@@ -43,11 +43,11 @@ function selectBucketMeans(db: Db, window: ChartWindow) {
 }
 
 /** Each query reads an index range, so rows outside `window` cost nothing. */
-export async function selectChartData(db: Db, window: ChartWindow): Promise<ChartData> {
+async function selectChartData(orm: Orm, window: ChartWindow): Promise<ChartData> {
   const [bucketCounts, bucketMeans, [means = NO_MEANS]] = await Promise.all([
-    selectBucketCounts(db, window),
-    selectBucketMeans(db, window),
-    db.select(MEAN_COLUMNS).from(diaryEntries).where(isInWindow(diaryEntries.localDate, window)),
+    selectBucketCounts(orm, window),
+    selectBucketMeans(orm, window),
+    orm.select(MEAN_COLUMNS).from(diaryEntries).where(isInWindow(diaryEntries.localDate, window)),
   ]);
   const buckets = window.bucketDates.map((date) => ({
     date,
@@ -55,4 +55,8 @@ export async function selectChartData(db: Db, window: ChartWindow): Promise<Char
     ...(bucketMeans.find((row) => row.date === date) ?? NO_MEANS),
   }));
   return { window, buckets, means };
+}
+
+export function createChartRepository(orm: Orm) {
+  return { selectData: (window: ChartWindow) => selectChartData(orm, window) };
 }

@@ -1,11 +1,8 @@
 import { createChartWindow } from '@/domain/chartWindow';
 import { getDatabase } from '@/state/database';
 
-import { selectDiaryPage } from './diaryEntries';
-import { selectHistoryPage, selectHistoryTotals } from './history';
-import { selectChartData } from './historyCharts';
-import { launchApp } from '../../test/appHarness';
-import { buildEntry, buildLog, storeHistory } from '../../test/historyRecords';
+import { launchApp } from '../../../test/appHarness';
+import { buildEntry, buildLog, storeHistory } from '../../../test/historyRecords';
 
 let connection;
 
@@ -14,11 +11,11 @@ beforeEach(async () => {
 });
 
 function readTotals() {
-  return getDatabase().read(selectHistoryTotals);
+  return getDatabase().read((db) => db.history.selectTotals());
 }
 
 async function readPagedIds(limit, after) {
-  const page = await getDatabase().read((db) => selectHistoryPage(db, { after, limit }));
+  const page = await getDatabase().read((db) => db.history.selectPage({ after, limit }));
   if (page.length === 0) return [];
   return [...page.map(({ id }) => id), ...(await readPagedIds(limit, page.at(-1)))];
 }
@@ -81,10 +78,13 @@ describe('pages', () => {
 });
 
 test.each([
-  ['a history page', (db) => selectHistoryPage(db, { after: buildLog('2027-01-06'), limit: 30 })],
-  ['a diary page', (db) => selectDiaryPage(db, { after: buildEntry('2027-01-06'), limit: 30 })],
-  ['a daily chart', (db) => selectChartData(db, createChartWindow('month', '2027-01-07'))],
-  ['a monthly chart', (db) => selectChartData(db, createChartWindow('year', '2027-01-07'))],
+  ['a history page', (db) => db.history.selectPage({ after: buildLog('2027-01-06'), limit: 30 })],
+  [
+    'a diary page',
+    (db) => db.diaryEntries.selectPage({ after: buildEntry('2027-01-06'), limit: 30 }),
+  ],
+  ['a daily chart', (db) => db.charts.selectData(createChartWindow('month', '2027-01-07'))],
+  ['a monthly chart', (db) => db.charts.selectData(createChartWindow('year', '2027-01-07'))],
 ])('%s reads an index range, with no full scan or sort', async (_, query) => {
   const plan = (await explainQuery(query)).join('\n');
   expect(plan).toMatch(/^SEARCH .* INDEX .*local_date/m);
@@ -92,7 +92,7 @@ test.each([
 });
 
 test('the totals read an index, not the rows', async () => {
-  const tableSteps = (await explainQuery(selectHistoryTotals)).filter((step) =>
+  const tableSteps = (await explainQuery((db) => db.history.selectTotals())).filter((step) =>
     /session_logs|diary_entries/.test(step),
   );
   expect(tableSteps).toEqual(Array(3).fill(expect.stringContaining('COVERING INDEX')));
