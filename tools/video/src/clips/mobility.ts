@@ -5,6 +5,8 @@ import type { AimedArm, TouchingArm } from '../pose/types';
 const FINGERTIPS_ON_SHOULDER: TouchingArm = {
   touch: 'shoulder',
   contact: 'fingertips',
+  shift: [-4, 0, -1],
+  hand: 'thumbTucked',
 };
 const REACHING_FORWARD: AimedArm = { upperArm: [0, -0.1, 1], palm: [-1, 0, 0] };
 const FORWARD_PALM_DOWN: AimedArm = {
@@ -75,30 +77,42 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
     leftSide: ['leftShoulder', 'up'],
   },
   elbowCircle: {
-    camera: { azimuth: 15, shot: 'chest' },
+    camera: { azimuth: 0, elevation: 12, shot: 'chest' },
     start: {
-      arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [-0.6, 0, -1], heelLift: 0, elbow: [0.3, -1, 0] },
+      arms: {
+        ...FINGERTIPS_ON_SHOULDER,
+        fingers: [-0.8, 0, -1],
+        heelLift: -15,
+        elbow: [0.3, -1, 0],
+      },
     },
     move: [
       {
-        arms: { ...FINGERTIPS_ON_SHOULDER, fingers: [0, 0, -1], heelLift: 20, elbow: [0, -0.3, 1] },
+        arms: {
+          ...FINGERTIPS_ON_SHOULDER,
+          shift: [-4, 0, -3],
+          fingers: [-0.3, 0, -1],
+          heelLift: 12,
+          elbow: [0, -0.3, 1],
+        },
         shoulderSqueeze: -0.6,
       },
       {
         arms: {
           ...FINGERTIPS_ON_SHOULDER,
-          fingers: [-1, 0, -0.7],
-          heelLift: 36,
-          elbow: [1, 0, 0.7],
+          shift: [-6, 0, -2],
+          fingers: [-1, 0, -0.3],
+          heelLift: 20,
+          elbow: [1, 0, 0.4],
         },
         shoulderSqueeze: 0,
-        shoulderLift: 6,
+        shoulderLift: 12,
       },
       {
         arms: {
           ...FINGERTIPS_ON_SHOULDER,
           fingers: [-1, 0, -0.1],
-          heelLift: 15,
+          heelLift: 7,
           elbow: [1, -0.3, 0],
         },
         shoulderSqueeze: 0.6,
@@ -110,13 +124,13 @@ export const MOBILITY_CLIPS: ClipDefinitions = {
       { at: 'head', arc: [-30, 240], radius: 6, shift: [-33, 9] },
       { at: 'head', arc: [210, -60], radius: 6, shift: [33, 9] },
     ],
-    muscles: { deltoid: 'both' },
+    muscles: { deltoid: 'both', frontShoulder: 'both' },
   },
   forwardArmRaise: {
     camera: { azimuth: 48, shot: 'waist' },
     move: [{ arms: REACHING_FORWARD }, { arms: { upperArm: [0.12, 1, 0.42], palm: [-1, 0, 0] } }],
     arrows: [{ at: 'chest', arc: [-15, 55], radius: 58 }],
-    muscles: { deltoid: 'both' },
+    muscles: { deltoid: 'both', serratus: 'both' },
   },
   armOpener: {
     camera: { azimuth: 28, elevation: 10, shot: 'waist' },

@@ -1,5 +1,5 @@
 import type { Arrow, ClipDefinitions } from './types';
-import { CROSSED_ARMS } from '../pose/arms';
+import { CROSSED_ARMS, FOREARM_ON_WALL } from '../pose/arms';
 import type { PlacedArm, Pose } from '../pose/types';
 
 const ROUNDED_SHOULDERS: Pose = {
@@ -15,14 +15,6 @@ const FOREARM_ON_THIGH: PlacedArm = {
   wrist: [10, 62, 47.5],
   elbow: [-0.1, -1, -0.4],
   palm: [-1, -0.3, 0],
-};
-const FOREARM_ON_WALL: PlacedArm = {
-  space: 'room',
-  wrist: [16, 141, 47],
-  elbow: [0.1, -1, 0.3],
-  palm: [-1, 0, 0],
-  fingers: [0, 1, 0],
-  hand: 'flat',
 };
 
 /** The head stays still in a press, so opposing arrows show the effort. */
@@ -50,7 +42,7 @@ export const POSTURE_CLIPS: ClipDefinitions = {
     outline: true,
   },
   sitTall: {
-    camera: { azimuth: 96, shot: 'thighs' },
+    camera: { azimuth: 110, shot: 'thighs' },
     stool: true,
     start: {
       ...ROUNDED_SHOULDERS,
@@ -121,7 +113,7 @@ export const POSTURE_CLIPS: ClipDefinitions = {
     muscles: { neckExtensors: 'both' },
   },
   sideHeadPress: {
-    camera: { azimuth: 0, shot: 'chest' },
+    camera: { azimuth: 18, shot: 'chest' },
     start: { leftArm: { touch: 'sideOfHead', elbow: [1, -0.5, 0.9] } },
     move: [{ leftArm: { touch: 'sideOfHead' }, headSide: 2 }],
     arrows: [createPressArrow(0, [-20, 8]), createPressArrow(180, [17, 8])],
@@ -182,13 +174,12 @@ export const POSTURE_CLIPS: ClipDefinitions = {
     muscles: { deltoid: 'both' },
   },
   wallPlank: {
-    camera: { azimuth: 104, shot: 'full' },
-    wall: { side: 'front', distance: 52 },
+    camera: { azimuth: 94, shot: 'full' },
+    wall: { side: 'front', distance: 50.7 },
     start: {
-      arms: FOREARM_ON_WALL,
-      bodyLean: 12.5,
-      shoulderSqueeze: 1,
-      chinTuck: -0.4,
+      arms: { ...FOREARM_ON_WALL, wrist: [16, 141, 46.6] },
+      bodyLean: 13,
+      shoulderSqueeze: 0.6,
       upperBackFlex: -3,
     },
     move: [{ bodyLean: 9.3, shoulderSqueeze: -1, chinTuck: 0.4, upperBackFlex: 2 }],

@@ -30,7 +30,7 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
     leftSide: ['nose', 'left'],
   },
   napeStretch: {
-    camera: { azimuth: 30, shot: 'chest' },
+    camera: { azimuth: 115, elevation: 8, shot: 'chest' },
     start: { arms: { touch: 'backOfHead', elbow: [1, 0, 0.8] } },
     move: [{ headFlex: 36, headNod: 4 }],
     arrows: [{ at: 'head', arc: [65, 15], radius: 21 }],
@@ -88,7 +88,7 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
     muscles: { jaw: 'both' },
   },
   eyePalming: {
-    camera: { azimuth: 12, shot: 'waist' },
+    camera: { azimuth: 50, shot: 'waist' },
     start: { eyesClosed: 1 },
     move: [
       {
@@ -99,13 +99,13 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
           hand: 'cupped',
         },
       },
-      { arms: { touch: 'eye', shift: [-0.6, -1.5, 0], hand: 'cupped' } },
+      { arms: { touch: 'eye', shift: [-0.6, -1.2, 0], heelLift: -5, hand: 'thumbTucked' } },
     ],
     arrows: [{ at: 'head', arc: [-25, 5], radius: 36 }],
-    muscles: {},
+    muscles: { temple: 'both', jaw: 'both' },
   },
   templeMassage: {
-    camera: { azimuth: 14, shot: 'chest' },
+    camera: { azimuth: 0, shot: 'chest' },
     start: { arms: { ...ON_TEMPLE, shift: [0, -1.2, 0] }, eyesClosed: 1 },
     move: [
       { arms: { ...ON_TEMPLE, shift: [0, 0, 1.2] } },
@@ -115,7 +115,7 @@ export const RELAXATION_CLIPS: ClipDefinitions = {
     path: 'cycle',
     arrows: [
       { at: 'head', arc: [-60, 220], radius: 4, shift: [-20, 8] },
-      { at: 'head', arc: [240, -40], radius: 4, shift: [21, 8] },
+      { at: 'head', arc: [240, -40], radius: 4, shift: [20, 8] },
     ],
     muscles: { temple: 'both' },
   },

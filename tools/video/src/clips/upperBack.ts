@@ -1,5 +1,5 @@
 import type { ClipDefinitions } from './types';
-import { GOALPOST, HANGING_SEATED } from '../pose/arms';
+import { FOREARM_ON_WALL, GOALPOST, HANGING_SEATED } from '../pose/arms';
 import type { AimedArm, PlacedArm } from '../pose/types';
 
 const W_SHAPE: AimedArm = {
@@ -9,12 +9,6 @@ const W_SHAPE: AimedArm = {
   hand: 'flat',
 };
 const ELBOW_AT_WAIST: AimedArm = { upperArm: [0.17, -1, 0.05], palm: [-0.2, 1, 0], hand: 'flat' };
-const FOREARM_ON_WALL = {
-  space: 'room',
-  elbow: [0.1, -1, 0.3],
-  palm: [-1, 0, 0],
-  hand: 'flat',
-} as const;
 const CLASPED_BEHIND: PlacedArm = {
   wrist: [4.4, -36, -16.5],
   elbow: [1, 0, -0.6],
@@ -184,19 +178,19 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
     muscles: { chest: 'both', deltoid: 'both' },
   },
   wallSlide: {
-    camera: { azimuth: 115, shot: 'thighs' },
-    wall: { side: 'front', distance: 27.3 },
-    start: {
-      arms: { ...FOREARM_ON_WALL, wrist: [17, 139, 21.5], fingers: [0, 1, -0.1] },
-      shoulderSqueeze: 0.35,
-    },
+    camera: { azimuth: 87, shot: 'thighs' },
+    wall: { side: 'front', distance: 27.7 },
+    // `shoulderSqueeze` and `bodyLean` offset the elbow's arc, which keeps the elbow on the wall.
+    start: { arms: { ...FOREARM_ON_WALL, wrist: [17, 141, 23.6] }, shoulderSqueeze: -0.4 },
     move: [
+      { arms: { ...FOREARM_ON_WALL, wrist: [17.5, 152, 23.6] }, shoulderSqueeze: -0.15 },
       {
-        arms: { ...FOREARM_ON_WALL, wrist: [20, 164, 22], fingers: [0.1, 1, -0.1] },
-        shoulderSqueeze: -0.6,
+        arms: { ...FOREARM_ON_WALL, wrist: [18, 164, 23.6] },
+        shoulderSqueeze: -0.7,
+        bodyLean: 0.3,
       },
     ],
-    arrows: [{ at: 'leftHand', angle: 90, length: 28, shift: [-56, -12] }],
+    arrows: [{ at: 'leftHand', angle: 90, length: 28, shift: [-48, -12] }],
     muscles: { serratus: 'both', lowerTrapezius: 'both' },
   },
   wallAngel: {
@@ -208,7 +202,7 @@ export const UPPER_BACK_CLIPS: ClipDefinitions = {
       { at: 'leftElbow', angle: 90, length: 28, shift: [-30, 4] },
       { at: 'rightElbow', angle: 90, length: 28, shift: [30, 4] },
     ],
-    muscles: { deltoid: 'both' },
+    muscles: { deltoid: 'both', chest: 'both' },
   },
   chestOpener: {
     camera: { azimuth: 84, shot: 'thighs' },

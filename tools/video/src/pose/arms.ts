@@ -22,6 +22,15 @@ export const GOALPOST: AimedArm = {
   hand: 'flat',
 };
 
+/** An upright forearm against a wall in front. The clip adds `wrist`. */
+export const FOREARM_ON_WALL = {
+  space: 'room',
+  elbow: [0.1, -1, 0.3],
+  palm: [-1, 0, 0],
+  fingers: [0, 1, -0.12],
+  hand: 'flat',
+} as const;
+
 /** The left forearm lies over the right one. */
 export const CROSSED_ARMS: Pose = {
   rightArm: { touch: 'oppositeShoulder', elbow: [0.4, -1, 0.3] },

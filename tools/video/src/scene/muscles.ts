@@ -11,7 +11,7 @@ interface Muscle {
 }
 
 const MUSCLES = {
-  temple: { from: [6.8, 70.5, 9], to: [6.8, 68.5, 9], radii: [2.8, 2.8] },
+  temple: { from: [6.8, 70.5, 9], to: [6.8, 68.5, 9], radii: [3.4, 3.4] },
   jaw: { from: [6, 64.5, 8], to: [5, 61, 7.5], radii: [2.4, 2.4] },
   skullBase: { from: [1.5, 61.5, -1.5], to: [4, 62.5, 0], radii: [3, 3] },
   deepNeckFlexors: { from: [3, 57.2, 5.2], to: [2.6, 51, 4.8], radii: [2.7, 2.7] },
@@ -38,6 +38,7 @@ const MUSCLES = {
   wholeArm: { from: [24, 35, 2.5], to: [39, 19, 11.5], radii: [7, 6] },
   gluteals: { from: [9, 4, -8], to: [13.5, -4, -4.5], radii: [7.5, 7.5] },
   outerHip: { from: [15.5, 7, 3], to: [17.5, -5, 4], radii: [6.5, 6.5] },
+  outerThigh: { from: [16, 3, 0], to: [20, -17, 6], radii: [8, 8] },
   hipFlexors: { from: [11.5, 7, 9.5], to: [13.5, -13, 11], radii: [6, 6] },
   hamstrings: { from: [13, -10, -1.5], to: [15, -30, 0], radii: [7, 5.5] },
   calf: { from: [15, -39, -2], to: [15.5, -58, -2], radii: [6.5, 5.5] },
