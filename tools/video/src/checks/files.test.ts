@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
 
-import { checkSizeBudget, checkVideo } from './files';
+import sharp from 'sharp';
+
+import { checkPoster, checkSizeBudget, checkVideo } from './files';
 import { encodeVideo } from '../output/ffmpeg';
 import { FRAME_SIZE } from '../render/renderer';
 
@@ -18,6 +20,18 @@ async function encodeGreyFrames(levels: number[]): Promise<string> {
     levels.map((level) => Buffer.alloc(FRAME_SIZE ** 2 * 4, level)),
     path,
   );
+  return path;
+}
+
+/** A 100 × 100 poster in the starting outline's colour, with a square of the highlight's colour. */
+async function writeHighlightedPoster(highlightSize: number): Promise<string> {
+  const path = join(directory, 'poster.png');
+  const padding = 100 - highlightSize;
+  await sharp({
+    create: { width: highlightSize, height: highlightSize, channels: 3, background: '#9FE870' },
+  })
+    .extend({ bottom: padding, right: padding, background: '#B4E595' })
+    .toFile(path);
   return path;
 }
 
@@ -37,6 +51,19 @@ test('a video shorter than its repetition fails', async () => {
 
 test('a missing video fails', async () => {
   assert.deepEqual(await checkVideo(join(directory, 'clip.mp4'), 3), ['video file is missing']);
+});
+
+test('a poster with a visible muscle highlight passes', async () => {
+  assert.deepEqual(await checkPoster(await writeHighlightedPoster(4)), []);
+});
+
+test('a poster whose muscle highlight is too small fails', async () => {
+  const [problem] = await checkPoster(await writeHighlightedPoster(3));
+  assert.match(problem, /muscle highlight covers 0\.09%/);
+});
+
+test('a missing poster fails', async () => {
+  assert.deepEqual(await checkPoster(join(directory, 'poster.webp')), ['poster file is missing']);
 });
 
 test('the size budget applies to the sum of the files', () => {

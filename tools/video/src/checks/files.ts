@@ -1,7 +1,9 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { MIN_LOOP_PSNR_DB } from './limits';
+import sharp from 'sharp';
+
+import { MIN_HIGHLIGHT_PERCENT, MIN_LOOP_PSNR_DB } from './limits';
 import { FRAMES_PER_SECOND } from '../motion/timeline';
 import { decodeFrames, probeStreams } from '../output/ffmpeg';
 import { FRAME_SIZE } from '../render/renderer';
@@ -30,6 +32,30 @@ export async function checkVideo(path: string, frameCount: number): Promise<stri
   return psnr > MIN_LOOP_PSNR_DB
     ? []
     : [`loop seam PSNR is ${psnr.toFixed(1)} dB (limit ${MIN_LOOP_PSNR_DB})`];
+}
+
+/** The highlight is a green that is brighter than the shirt and less blue than the backdrop. */
+const isHighlightColor = (red: number, green: number, blue: number) =>
+  green > red && green > 150 && blue < green * 0.56;
+
+async function measureHighlightPercent(path: string): Promise<number> {
+  const { data, info } = await sharp(path).raw().toBuffer({ resolveWithObject: true });
+  let pixelCount = 0;
+  for (let offset = 0; offset < data.length; offset += info.channels) {
+    if (isHighlightColor(data[offset], data[offset + 1], data[offset + 2])) pixelCount++;
+  }
+  return (100 * pixelCount) / (info.width * info.height);
+}
+
+/** Checks that the poster exists and that the camera sees the highlighted muscles. */
+export async function checkPoster(path: string): Promise<string[]> {
+  if (!existsSync(path)) return ['poster file is missing'];
+  const percent = await measureHighlightPercent(path);
+  return percent >= MIN_HIGHLIGHT_PERCENT
+    ? []
+    : [
+        `muscle highlight covers ${percent.toFixed(2)}% of the poster (limit ${MIN_HIGHLIGHT_PERCENT})`,
+      ];
 }
 
 export function measureDirectoryBytes(directory: string): number {

@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { checkGeometry } from './geometry';
+import { selectClips } from '../clips';
 import type { Clip } from '../clips/types';
 import { loadFigure } from '../figure/figure';
+import { listFractions } from '../math/scalar';
 import { Animation } from '../motion/animation';
 import { GOALPOST } from '../pose/arms';
 import { Rig } from '../rig/rig';
+import { measurePropGap } from '../scene/props';
 
 const rig = new Rig(loadFigure());
 
@@ -119,3 +122,20 @@ test("a left bend seen from behind also moves to the screen's left", () => {
 test('a head at the edge of the frame fails', () => {
   assert.match(checkClip({ camera: { ...VALID_CLIP.camera, zoom: 1.2 } }), /frame margin/);
 });
+
+/** From the centre of the joint, which is about 3.3 cm under the skin. */
+const MAX_ELBOW_DISTANCE_CM = 4.5;
+
+for (const clip of selectClips(['wallSlide', 'wallPlank', 'wallChestStretch'])) {
+  test(`${clip.id} keeps the elbow on the wall`, () => {
+    const animation = new Animation(rig, clip);
+    const [wall] = animation.stage.props;
+    for (const progress of listFractions(9)) {
+      const distance = measurePropGap(wall, animation.locatePoint('leftElbow', progress));
+      assert.ok(
+        distance < MAX_ELBOW_DISTANCE_CM,
+        `distance is ${distance} cm at progress ${progress}`,
+      );
+    }
+  });
+}

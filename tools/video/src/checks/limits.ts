@@ -9,6 +9,7 @@ export const MAX_DEGREES_PER_FRAME = 10;
 export const MIN_MARGIN_PERCENT = 3;
 export const MIN_SIDE_TRAVEL_CM = 1.5;
 export const MIN_LOOP_PSNR_DB = 40;
+export const MIN_HIGHLIGHT_PERCENT = 0.15;
 export const MAX_VIDEO_BYTES = 12_000_000;
 export const MAX_POSTER_BYTES = 1_500_000;
 

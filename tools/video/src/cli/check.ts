@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { reportProblems } from './report';
-import { checkSizeBudget, checkVideo, measureDirectoryBytes } from '../checks/files';
+import { checkPoster, checkSizeBudget, checkVideo, measureDirectoryBytes } from '../checks/files';
 import { checkGeometry } from '../checks/geometry';
 import { MAX_POSTER_BYTES, MAX_VIDEO_BYTES } from '../checks/limits';
 import { selectClips } from '../clips';
@@ -16,7 +15,7 @@ import { Rig } from '../rig/rig';
 
 async function checkFiles(clip: Clip): Promise<string[]> {
   const problems = await checkVideo(getVideoPath(clip.id), listFrameProgress(clip).length);
-  if (!existsSync(getPosterPath(clip.id))) problems.push('poster file is missing');
+  problems.push(...(await checkPoster(getPosterPath(clip.id))));
   if (!isRenderCurrent(clip)) problems.push('definition or tempo changed since the last render');
   return problems;
 }
