@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { createStyles, useFillColor, useTheme, useToneColor } from '@/theme';
+import { createStyles, useFillColor, useIsVeryNarrow, useTheme, useToneColor } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,6 +10,7 @@ import { useVariantColors } from './useVariantColors';
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: 'primary' | 'accent' | 'secondary' | 'danger' | 'text' | 'dangerText';
+  /** Decoration, which very large text replaces. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -35,6 +36,7 @@ export function Button({
   const { backgroundColor, tone } = useVariantColors(variant);
   const contentColor = useToneColor(tone);
   const fillColor = useFillColor();
+  const isVeryNarrow = useIsVeryNarrow();
 
   return (
     <Touchable
@@ -47,7 +49,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden color={contentColor} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && !isVeryNarrow && <Icon name={icon} tone={tone} />
       )}
       <Text variant={compact ? 'label' : 'bodyStrong'} tone={tone} align="center">
         {label}

@@ -1,8 +1,8 @@
 import { useTranslation } from '@/i18n';
 
 import { Button } from './Button';
+import { FittedText } from './FittedText';
 import { Sheet, type SheetProps } from './Sheet';
-import { Text } from './Text';
 
 export interface ConfirmSheetProps extends Omit<SheetProps, 'onClose' | 'footer'> {
   message: string;
@@ -40,7 +40,7 @@ export function ConfirmSheet({
 
   return (
     <Sheet onClose={onCancel} footer={footer} {...sheetProps}>
-      <Text tone="quiet">{message}</Text>
+      <FittedText tone="quiet">{message}</FittedText>
       {children}
     </Sheet>
   );

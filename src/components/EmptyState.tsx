@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useIsVeryNarrow, useTheme } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
+import { FittedText } from './FittedText';
 import type { IconName } from './Icon';
 import { IconTile, type IconTileProps } from './IconTile';
-import { Text } from './Text';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -27,18 +27,19 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
+  const isVeryNarrow = useIsVeryNarrow();
 
   return (
-    <View style={styles.state} {...viewProps}>
+    <View style={[styles.state, !isVeryNarrow && styles.inset]} {...viewProps}>
       <IconTile icon={icon} variant={iconVariant} size={sizes.posterMedium} />
       <View style={styles.texts}>
-        <Text variant="subhead" align="center" heading>
+        <FittedText variant="subhead" align="center" heading>
           {title}
-        </Text>
+        </FittedText>
         {message ? (
-          <Text tone="quiet" align="center">
+          <FittedText tone="quiet" align="center">
             {message}
-          </Text>
+          </FittedText>
         ) : null}
       </View>
       {action && <Button style={styles.action} {...action} />}
@@ -52,9 +53,9 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  inset: { paddingHorizontal: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 }));

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles, useFontScale, useTheme } from '@/theme';
 
 import { ExercisePoster } from './ExercisePoster';
+import { FittedText } from './FittedText';
 import { selectHeroLayout } from './heroLayout';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -37,13 +38,13 @@ export function HeroHeading({
         <Text variant="bodySmall" tone="quiet">
           {overline}
         </Text>
-        <Text variant={titleVariant} tone="accent" testID={titleTestID}>
+        <FittedText variant={titleVariant} tone="accent" testID={titleTestID}>
           {title}
-        </Text>
+        </FittedText>
         {lines.map((line) => (
-          <Text key={line} variant="bodySmall" tone="quiet">
+          <FittedText key={line} variant="bodySmall" tone="quiet">
             {line}
-          </Text>
+          </FittedText>
         ))}
       </View>
       {posterSize > 0 && (

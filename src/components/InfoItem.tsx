@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { createStyles, useIsVeryNarrow } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
 
 export interface InfoItemProps extends Pick<ComponentProps<typeof IconTile>, 'icon' | 'variant'> {
   title: string;
@@ -19,10 +19,10 @@ export function InfoItem({ title, body, ...iconProps }: InfoItemProps) {
     <View accessible style={[styles.item, !isStacked && styles.row]}>
       <IconTile {...iconProps} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="bodySmall" tone="quiet">
+        <FittedText variant="bodyStrong">{title}</FittedText>
+        <FittedText variant="bodySmall" tone="quiet">
           {body}
-        </Text>
+        </FittedText>
       </View>
     </View>
   );
@@ -31,5 +31,5 @@ export function InfoItem({ title, body, ...iconProps }: InfoItemProps) {
 const useStyles = createStyles(({ spacing }) => ({
   item: { gap: spacing.md, paddingTop: spacing.xs },
   row: { flexDirection: 'row' },
-  texts: { flexShrink: 1, gap: spacing.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 }));

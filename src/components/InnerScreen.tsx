@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { createStyles } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { PinnedView } from './PinnedView';
 import { getColumnStyle, Screen, type ScreenProps } from './Screen';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
-import { Text } from './Text';
 
 /** The title shares its line with two buttons. */
 const MAX_TITLE_SCALE = 1.4;
@@ -50,14 +50,14 @@ export function InnerScreen({
         </View>
         <View style={styles.title}>
           {title ? (
-            <Text
+            <FittedText
               variant="bodyStrong"
               align="center"
               heading={1}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
             >
               {title}
-            </Text>
+            </FittedText>
           ) : null}
         </View>
         <View style={styles.barSide}>{trailing}</View>

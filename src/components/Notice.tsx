@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { createStyles, SurfaceContext, useIsVeryNarrow, useTheme } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const VARIANTS = {
@@ -39,8 +39,8 @@ export function Notice({ variant = 'info', title, message, icon, action, testID 
         <Icon name={icon ?? defaultIcon} tone={tone} />
         <View style={styles.body}>
           <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
-            {title ? <Text variant="bodyStrong">{title}</Text> : null}
-            <Text variant="bodySmall">{message}</Text>
+            {title ? <FittedText variant="bodyStrong">{title}</FittedText> : null}
+            <FittedText variant="bodySmall">{message}</FittedText>
           </View>
           {action && <Button variant="secondary" compact style={styles.action} {...action} />}
         </View>

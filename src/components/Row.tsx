@@ -14,11 +14,11 @@ import {
 } from '@/theme';
 
 import { Checkbox } from './Checkbox';
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Radio } from './Radio';
 import { getSelectionOutline } from './selectionOutline';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface RowProps extends Omit<ViewProps, 'children'> {
@@ -78,17 +78,17 @@ export function Row({
       {!isVeryNarrow && decoration}
       <View style={styles.details}>
         <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
-          <Text
+          <FittedText
             variant="bodyStrong"
             tone={destructive ? 'error' : 'default'}
             language={titleLanguage}
           >
             {title}
-          </Text>
+          </FittedText>
           {subtitle ? (
-            <Text variant="bodySmall" tone="quiet">
+            <FittedText variant="bodySmall" tone="quiet">
               {subtitle}
-            </Text>
+            </FittedText>
           ) : null}
         </View>
         {trailing}

@@ -2,11 +2,14 @@ import { useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { createStyles } from '@/theme';
+import { createStyles, useIsNarrow } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+
+/** In points at 100% text. A narrower window gets a one-word placeholder. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 320;
 
 export interface SearchFieldProps extends Omit<InputProps, 'style' | 'ref'> {
   /** The placeholder, and the name that screen readers speak. */
@@ -19,6 +22,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const isNarrow = useIsNarrow(FULL_PLACEHOLDER_MIN_WIDTH);
   const hasQuery = inputProps.value !== '';
 
   function clearQuery() {
@@ -32,7 +36,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         ref={inputRef}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isNarrow ? t('kit.search') : label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -6,10 +6,10 @@ import { useTranslation } from '@/i18n';
 import { createStyles, MaxFontScaleContext, SurfaceContext, useTheme } from '@/theme';
 
 import { getDirectionProps } from './directionProps';
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { PinnedView } from './PinnedView';
 import { ScreenModal } from './ScreenModal';
-import { Text } from './Text';
 import { useTapHandler } from './useTapHandler';
 import { useTransitionValue } from './useTransitionValue';
 import { getWebProps } from './webProps';
@@ -75,14 +75,14 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
             style={[styles.panel, { transform: [{ translateY }] }]}
           >
             <PinnedView style={styles.header}>
-              <Text
+              <FittedText
                 variant="headline"
                 heading
                 maxFontSizeMultiplier={MAX_TITLE_SCALE}
                 style={styles.title}
               >
                 {title}
-              </Text>
+              </FittedText>
               <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
             </PinnedView>
             {children ? (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/theme';
+import { createStyles, getMaxFontScale } from '@/theme';
 
 import { Screen } from './Screen';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -28,7 +28,11 @@ export function TabScreen({
     <Screen insetBottom={false} testID={testID}>
       <ScreenBody {...bodyProps}>
         <View style={styles.header}>
-          {overline ? <Text tone="quiet">{overline}</Text> : null}
+          {overline ? (
+            <Text tone="quiet" maxFontSizeMultiplier={getMaxFontScale('title')}>
+              {overline}
+            </Text>
+          ) : null}
           <View style={styles.titleLine}>
             <Text variant="title" heading={1} style={styles.title}>
               {title}

@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Four labels share one line. */
+const MAX_LABEL_SCALE = 1.6;
+
 export interface WeekdayPickerProps {
   label: string;
   value: readonly Weekday[];
@@ -36,7 +39,12 @@ export function WeekdayPicker({ label, value, firstWeekday, onChange }: WeekdayP
             onPress={() => onChange(toggleWeekday(value, weekday))}
             style={[styles.day, isWrapped && styles.wrapped, isSelected && styles.selected]}
           >
-            <Text variant="captionStrong" tone={tone} align="center">
+            <Text
+              variant="captionStrong"
+              tone={tone}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {format.weekday(weekday, 'weekdayShort')}
             </Text>
             <Icon name={isSelected ? 'check' : 'add'} size={sizes.iconMedium} tone={tone} />

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { isHighPressure, type DiaryEntry } from '@/domain/diary';
@@ -30,7 +31,9 @@ export const EntryCard = memo(function EntryCard({ item: entry }: { item: DiaryE
         style={styles.card}
       >
         <View style={styles.header}>
-          <Text variant="label">{getEntryTimeLabel(entry, translator)}</Text>
+          <FittedText variant="label" style={styles.time}>
+            {getEntryTimeLabel(entry, translator)}
+          </FittedText>
           <Icon name="edit" size={sizes.iconMedium} />
         </View>
         <View style={styles.body}>
@@ -69,6 +72,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     paddingEnd: sizes.touchTarget,
   },
+  time: { flex: 1 },
   body: { gap: spacing.sm },
   warning: { flexDirection: 'row', gap: spacing.xs },
   deleteButton: { position: 'absolute', top: spacing.xs, end: spacing.xs },

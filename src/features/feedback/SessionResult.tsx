@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { IconTile } from '@/components/IconTile';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
 import { StatTile } from '@/components/StatTile';
-import { Text } from '@/components/Text';
 import { getProgram } from '@/content/programs';
 import { countDaysDone, type Enrollment } from '@/domain/enrollment';
 import type { SessionLog } from '@/domain/sessionLog';
@@ -47,12 +47,12 @@ export function SessionResult({ log, enrollment }: SessionResultProps) {
       <Card variant="hero" style={styles.hero}>
         <IconTile icon={log.completed ? 'check' : 'timelapse'} variant="accent" />
         <View>
-          <Text variant="title" tone="accent" heading={1}>
+          <FittedText variant="title" tone="accent" heading={1}>
             {title}
-          </Text>
-          <Text variant="bodySmall" tone="quiet">
+          </FittedText>
+          <FittedText variant="bodySmall" tone="quiet">
             {detail}
-          </Text>
+          </FittedText>
         </View>
         {log.source === 'program' && enrollment && (
           <ProgramDayBar

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
+import { FittedText } from '@/components/FittedText';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/IconTile';
 import { InnerScreen } from '@/components/InnerScreen';
@@ -57,7 +58,7 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
         {UNLOCK_KEYS.map((key) => (
           <View key={key} role="listitem" style={styles.unlock}>
             <IconTile icon="check" size={sizes.chip} />
-            <Text style={styles.flexible}>{t(key)}</Text>
+            <FittedText style={styles.flexible}>{t(key)}</FittedText>
           </View>
         ))}
       </View>

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { FittedText } from '@/components/FittedText';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { getWebProps } from '@/components/webProps';
 import { getExercise } from '@/content/exercises';
@@ -31,12 +31,12 @@ export function ExerciseText() {
       contentContainerStyle={styles.texts}
       {...getWebProps({ tabIndex: 0, 'aria-live': isVoiceAudible ? 'off' : 'polite' })}
     >
-      <Text variant="headline" align="center" heading={1} testID="player-name">
+      <FittedText variant="headline" align="center" heading={1} testID="player-name">
         {t(exercise.titleKey)}
-      </Text>
-      <Text variant="bodySmall" align="center" tone={isInterrupted ? 'default' : 'quiet'}>
+      </FittedText>
+      <FittedText variant="bodySmall" align="center" tone={isInterrupted ? 'default' : 'quiet'}>
         {t(isInterrupted ? 'player.interrupted' : exercise.instructionKey)}
-      </Text>
+      </FittedText>
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FittedText } from '@/components/FittedText';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { PinnedView } from '@/components/PinnedView';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/i18n';
 import { sendPlayerCommand } from '@/state/session/store';
@@ -68,9 +68,14 @@ function RoundControl({ icon, label, onPress }: RoundControlProps) {
   return (
     <Touchable onPress={onPress} style={styles.roundControl}>
       <IconTile icon={icon} variant="secondary" size={sizes.thumbnail} />
-      <Text variant="label" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <FittedText
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
-      </Text>
+      </FittedText>
     </Touchable>
   );
 }
@@ -78,6 +83,7 @@ function RoundControl({ icon, label, onPress }: RoundControlProps) {
 const useStyles = createStyles(({ radii, spacing }) => ({
   ringRow: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
   roundControl: { flex: 1, alignItems: 'center', gap: spacing.xs, borderRadius: radii.lg },
+  label: { alignSelf: 'stretch' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   painButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   mainButton: { flexGrow: 2, paddingHorizontal: spacing.sm },

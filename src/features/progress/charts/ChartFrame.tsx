@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDirectionProps } from '@/components/directionProps';
 import { Text } from '@/components/Text';
+import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import type { ChartBucket, ChartData } from '@/domain/chartWindow';
 import { useTranslation } from '@/i18n';
 import { createStyles } from '@/theme';
@@ -11,7 +12,6 @@ import { ChartScrubber } from './ChartScrubber';
 import { DateAxis } from './DateAxis';
 import { PLOT_HEIGHT, PLOT_INSET } from './plotProps';
 import type { BucketSelection } from './useBucketSelection';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 export interface MarksProps {
   buckets: readonly ChartBucket[];

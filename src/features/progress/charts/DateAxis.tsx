@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { selectLabelIndexes } from '@/domain/chartAxes';
 import type { ChartRange, ChartWindow } from '@/domain/chartWindow';
 import { useTranslation, type DateStyle } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
-
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 const LABEL_STYLES: Readonly<Record<ChartRange, DateStyle>> = {
   week: 'weekdayShort',

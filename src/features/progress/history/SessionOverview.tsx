@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import type { SessionLog } from '@/domain/sessionLog';
@@ -26,9 +27,9 @@ export function SessionOverview({ log }: { log: SessionLog }) {
               getStartTimeLabel(log, translator),
             )}
           </Text>
-          <Text variant="headline" tone="accent" heading>
+          <FittedText variant="headline" tone="accent" heading>
             {getSessionTitle(log, translator)}
-          </Text>
+          </FittedText>
         </View>
         <View style={styles.row}>
           {log.completed ? (

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { FittedText } from '@/components/FittedText';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { countRecords, type RecordCounts } from '@/domain/backup';
 import { toLocalDate } from '@/domain/localDate';
 import { useTranslation, type MessageKey } from '@/i18n';
@@ -12,7 +12,7 @@ import { restoreBackup, type RestorePreview } from '@/state/backup';
 import { getZonedTime } from '@/state/time';
 import { showToast } from '@/state/toast';
 import { useAsyncAction } from '@/state/useAsyncAction';
-import { createStyles } from '@/theme';
+import { createStyles, useFontScale } from '@/theme';
 
 import { getOverwriteErrorKey } from './errorMessages';
 
@@ -68,12 +68,19 @@ interface CountCardProps {
 function CountCard({ title, counts, variant }: CountCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isStacked = useFontScale() > 1;
   return (
-    <Card accessible variant={variant} style={styles.card}>
-      <Text variant="label">{title}</Text>
-      <Text variant="bodySmall">{t('common.sessionCount', { count: counts.sessionCount })}</Text>
-      <Text variant="bodySmall">{t('data.entryCount', { count: counts.entryCount })}</Text>
-      <Text variant="bodySmall">{t('data.routineCount', { count: counts.routineCount })}</Text>
+    <Card accessible variant={variant} style={[styles.card, isStacked && styles.stackedCard]}>
+      <FittedText variant="label">{title}</FittedText>
+      <FittedText variant="bodySmall">
+        {t('common.sessionCount', { count: counts.sessionCount })}
+      </FittedText>
+      <FittedText variant="bodySmall">
+        {t('data.entryCount', { count: counts.entryCount })}
+      </FittedText>
+      <FittedText variant="bodySmall">
+        {t('data.routineCount', { count: counts.routineCount })}
+      </FittedText>
     </Card>
   );
 }
@@ -81,4 +88,5 @@ function CountCard({ title, counts, variant }: CountCardProps) {
 const useStyles = createStyles(({ spacing }) => ({
   comparison: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: spacing.xs },
+  stackedCard: { width: '100%' },
 }));
