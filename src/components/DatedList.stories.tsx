@@ -29,7 +29,7 @@ const meta = {
     query: QUERY,
     today: '2027-01-07',
     ItemComponent: ({ item }) => <Row icon="check" title={item.id} />,
-    emptyState: <EmptyState icon="history" title="No sessions yet" />,
+    emptyState: <EmptyState icon="insights" title="No sessions yet" />,
   },
   render: (args) => (
     <InnerScreen

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CLIPS } from '@/content/clips';
 import { POSTERS } from '@/content/posters';
@@ -41,12 +40,7 @@ export function ExerciseClip({
   const source = CLIPS[exerciseId];
   const poster = (
     <View testID="clip-poster" style={[styles.layer, styles.poster]}>
-      <Image
-        source={POSTERS[exerciseId]}
-        accessibilityLabel=""
-        contentFit="contain"
-        style={styles.layer}
-      />
+      <Image source={POSTERS[exerciseId]} resizeMode="contain" style={styles.layer} />
     </View>
   );
 

@@ -1,5 +1,4 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { POSTERS } from '@/content/posters';
 import { createStyles, useTheme } from '@/theme';
@@ -21,15 +20,7 @@ export function ExercisePoster({ exerciseId, size, style }: ExercisePosterProps)
 
   return (
     <View aria-hidden style={[styles.tile, isLarge && styles.largeTile, { width }, style]}>
-      {source !== undefined && (
-        <Image
-          source={source}
-          recyclingKey={exerciseId}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source !== undefined && <Image source={source} resizeMethod="resize" style={styles.image} />}
     </View>
   );
 }
@@ -41,5 +32,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.clip,
   },
+  image: { width: '100%', height: '100%' },
   largeTile: { borderRadius: radii.lg },
 }));

@@ -1,26 +1,12 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { useTheme, useToneColor, type Tone } from '@/theme';
+import { ICON_CODE_POINTS, ICON_FONT_FAMILY, useTheme, useToneColor, type Tone } from '@/theme';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof ICON_CODE_POINTS;
 
 // Media controls are absent on purpose: they keep their direction in right-to-left layouts.
-const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set<IconName>([
-  'arrow-back',
-  'arrow-forward',
-  'chevron-left',
-  'chevron-right',
-  'open-in-new',
-  'undo',
-  'redo',
-  'list',
-  'playlist-add',
-  'trending-up',
-  'trending-down',
-  'trending-flat',
-]);
+const DIRECTIONAL_ICONS: readonly IconName[] = ['arrow-back', 'chevron-right', 'playlist-add'];
 
 export interface IconProps {
   name: IconName;
@@ -34,20 +20,22 @@ export function Icon({ name, size, tone = 'default' }: IconProps) {
   const color = useToneColor(tone);
   const side = size ?? sizes.icon;
 
-  // The fixed box keeps the layout still while the icon font loads.
   return (
-    <View
+    <Text
       aria-hidden
+      allowFontScaling={false}
       style={[
-        { width: side, height: side },
-        isRtl && DIRECTIONAL_ICONS.has(name) && styles.mirrored,
+        styles.glyph,
+        { color, fontSize: side, width: side, height: side },
+        isRtl && DIRECTIONAL_ICONS.includes(name) && styles.mirrored,
       ]}
     >
-      <MaterialIcons name={name} size={side} color={color} />
-    </View>
+      {String.fromCodePoint(ICON_CODE_POINTS[name])}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: ICON_FONT_FAMILY, flexShrink: 0, userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

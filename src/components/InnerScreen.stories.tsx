@@ -29,7 +29,7 @@ export const List: Story = {
       <FlatList
         {...listProps}
         data={Array.from({ length: 14 }, (_, index) => `Day ${index + 1}`)}
-        renderItem={({ item }) => <Row icon="event" title={item} />}
+        renderItem={({ item }) => <Row icon="schedule" title={item} />}
       />
     ),
   },

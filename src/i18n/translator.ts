@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural/cardinals';
+// The entry and version that i18n-js imports, so the bundle has one copy.
+import * as pluralRules from 'make-plural';
 
 import { getPrimarySubtag, isRtlLanguage, matchLanguage, type Language } from '@/domain/language';
 
@@ -18,6 +19,8 @@ export interface RegionalPreferences {
   readonly uses24HourClock: boolean | null;
 }
 
+type PluralLanguage = Exclude<keyof typeof pluralRules, 'default'>;
+
 const NO_PREFERENCES: RegionalPreferences = { localeTags: [], uses24HourClock: null };
 
 export function createTranslator(
@@ -32,7 +35,7 @@ export function createTranslator(
   const i18n = new I18n({}, { locale: language });
   // The constructor would copy every message, at each launch and before each session.
   i18n.translations = { [language]: messages };
-  const selectPluralForm = pluralRules[getPrimarySubtag(language) as keyof typeof pluralRules];
+  const selectPluralForm = pluralRules[getPrimarySubtag(language) as PluralLanguage];
   i18n.pluralization.register(language, (_, count) => [selectPluralForm(count)]);
 
   const { interpolate } = i18n;

@@ -2,6 +2,7 @@ export type { ColorName, Colors } from './colors';
 export { createStyles } from './createStyles';
 export { FONT_SOURCES } from './fonts';
 export { useFontScale } from './fontScale';
+export { ICON_CODE_POINTS, ICON_FONT_FAMILY } from './icons';
 export { MaxFontScaleContext, useMaxFontScale } from './maxFontScale';
 export { SurfaceContext, useFillColor, useSurface, useToneColor } from './surfaces';
 export type { Surface, Tone } from './surfaces';

@@ -32,7 +32,7 @@ test('a screen that failed to download opens after Retry', async ({ page, consol
   );
 });
 
-test('the start-up scripts stay under 2 MB', async ({ request }) => {
+test('the start-up scripts stay under 1.6 MB', async ({ request }) => {
   const html = await (await request.get('/')).text();
   let byteCount = 0;
   for (const [, url] of html.matchAll(/<script src="([^"]+)"/g)) {
@@ -40,5 +40,5 @@ test('the start-up scripts stay under 2 MB', async ({ request }) => {
   }
 
   expect(byteCount).toBeGreaterThan(0);
-  expect(byteCount).toBeLessThan(2_000_000);
+  expect(byteCount).toBeLessThan(1_600_000);
 });

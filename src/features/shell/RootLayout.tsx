@@ -1,20 +1,19 @@
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useAppStore } from '@/state/app';
 import { useDisclaimerStore } from '@/state/disclaimer';
-import { FONT_SOURCES } from '@/theme';
 
 import { AppFrame } from './AppFrame';
+import { useFontStore } from './fontStore';
 import { LoadFailureScreen } from './LoadFailureScreen';
 import { useStackOptions } from './useStackOptions';
 
 export function RootLayout() {
   const status = useAppStore((app) => app.status);
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
+  const areFontsLoading = useFontStore((fonts) => fonts.isLoading);
+  const isLoading = status === 'loading' || areFontsLoading;
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
