@@ -78,3 +78,8 @@ export function useProStatus(): ProStatus {
   const entitlement = useEntitlement();
   return useTimeStore(({ now }) => getProStatus(entitlement, now.epochMs));
 }
+
+/** For lock badges. Starting anything goes through `checkAccess`. */
+export function useAccess(target: AccessTarget): Access {
+  return decideAccess(target, useProStatus());
+}

@@ -4,16 +4,14 @@ import { ExercisePoster } from '@/components/ExercisePoster';
 import { ProBadge } from '@/components/ProBadge';
 import { Row } from '@/components/Row';
 import { getProgramDay } from '@/content/programs';
-import { decideAccess } from '@/domain/access';
 import type { Program } from '@/domain/program';
 import { useTranslation } from '@/i18n';
-import { useProStatus } from '@/state/entitlement';
+import { useAccess } from '@/state/entitlement';
 
 export function TomorrowRow({ program, dayIndex }: { program: Program; dayIndex: number }) {
   const { t, format } = useTranslation();
   const day = getProgramDay(program.id, dayIndex);
-  const isLocked =
-    decideAccess({ kind: 'program', program, dayIndex }, useProStatus()) === 'needsPro';
+  const isLocked = useAccess({ kind: 'program', program, dayIndex }) === 'needsPro';
   return (
     <Row
       variant="card"

@@ -10,7 +10,7 @@ import { getProgramDay, type ProgramTextKey } from '@/content/programs';
 import { countDaysDone } from '@/domain/enrollment';
 import type { ProgramWorkout } from '@/domain/todayWorkout';
 import { useTranslation } from '@/i18n';
-import { useProStatus } from '@/state/entitlement';
+import { useAccess } from '@/state/entitlement';
 import { openTodayWorkout } from '@/state/navigation';
 import { usePlan } from '@/state/plans';
 import { getPlanSummary } from '@/state/session/labels';
@@ -30,11 +30,13 @@ export function WorkoutCard({ workout }: WorkoutProps) {
   const { program, enrollment, dayIndex, status } = workout;
   const day = getProgramDay(program.id, dayIndex);
   const plan = usePlan(day.items, program.id);
+  const isLocked = status === 'locked';
+  const openPreview = () => router.navigate(`/programs/${program.id}/${dayIndex}`);
   return (
     <HeroCard>
       <Touchable
-        accessibilityHint={t('today.preview')}
-        onPress={() => router.navigate(`/programs/${program.id}/${dayIndex}`)}
+        accessibilityHint={isLocked ? undefined : t('today.preview')}
+        onPress={isLocked ? openTodayWorkout : openPreview}
       >
         <HeroHeading
           overline={t(program.titleKey)}
@@ -60,15 +62,17 @@ export function WorkoutCard({ workout }: WorkoutProps) {
 
 function StartButton({ workout }: WorkoutProps) {
   const { t } = useTranslation();
-  const isUnverified = useProStatus() === 'unverified';
+  const access = useAccess({ ...workout, kind: 'program' });
   const sharedProps = { onPress: openTodayWorkout, testID: 'today-start' };
   if (workout.status === 'done') {
-    return <Button variant="secondary" icon="replay" label={t('common.repeat')} {...sharedProps} />;
+    const icon = access === 'allowed' ? 'replay' : 'lock';
+    return <Button variant="secondary" icon={icon} label={t('common.repeat')} {...sharedProps} />;
   }
   if (workout.status === 'locked') {
-    const label = isUnverified
-      ? t('today.confirmSubscription')
-      : t('today.unlockDay', { day: workout.dayIndex });
+    const label =
+      access === 'needsConnection'
+        ? t('today.confirmSubscription')
+        : t('today.unlockDay', { day: workout.dayIndex });
     return <Button variant="accent" icon="lock" label={label} {...sharedProps} />;
   }
   return <Button variant="accent" icon="play-arrow" label={t('common.start')} {...sharedProps} />;
