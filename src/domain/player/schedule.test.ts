@@ -1,3 +1,5 @@
+import { EXERCISES } from '@/content/exercises';
+
 import { getClipTiming } from './clipTiming';
 import { createPlayerDriver, createStep } from '../../../test/playerDriver';
 
@@ -45,6 +47,24 @@ describe('spoken pacing', () => {
   test('a word that falls on the halfway cue follows it', () => {
     expect(listWords(runOneStep({ sideSeconds: 20 }))).toContain('again@13.8');
   });
+
+  test('a release in the last three seconds falls between the ending cues', () => {
+    const tempo = { moveSeconds: 2, holdSeconds: 15, returnSeconds: 2, relaxSeconds: 1 };
+    expect(listWords(runOneStep({ tempo, sideSeconds: 20 })).at(-1)).toBe('release@20.3');
+  });
+
+  test.each([80, 95, 100, 105, 130])(
+    'at %d%%, every paced exercise ends on its return',
+    (percent) => {
+      const lastWords = EXERCISES.filter(({ kind }) => kind !== 'flow').map(
+        ({ id, kind, tempo, defaultSeconds }) => {
+          const sideSeconds = Math.round((defaultSeconds * percent) / 100);
+          return `${id} ${listWords(runOneStep({ kind, tempo, sideSeconds })).at(-1)}`;
+        },
+      );
+      expect(lastWords.filter((lastWord) => !/ (release|exhale)@/.test(lastWord))).toEqual([]);
+    },
+  );
 
   test('a flowing movement has no words', () => {
     expect(listWords(runOneStep({ kind: 'flow' }))).toEqual([]);

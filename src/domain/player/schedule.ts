@@ -9,6 +9,8 @@ const PROGRESS_CUE_MIN_SECONDS = 20;
 const ENDING_CUE_SECONDS = [3, 2, 1];
 /** The minimum distance between a pacing effect and a cue. */
 const CUE_CLEARANCE_MS = 800;
+/** Lets the word for a return fall between the ending cues, or the user would go on holding. */
+const RETURN_WORD_CLEARANCE_MS = 300;
 
 const PACING_TONES: Partial<Record<TempoPhase, PacingTone>> = { move: 'rise', return: 'fall' };
 const BREATH_WORDS: Partial<Record<TempoPhase, PacingWord>> = {
@@ -27,6 +29,10 @@ function scheduleCue(cue: Cue, atMs: number): ScheduledEffect {
   return { atMs, effect: { type: 'cue', cue } };
 }
 
+function isEndingCue({ effect }: ScheduledEffect): boolean {
+  return effect.type === 'cue' && effect.cue === 'ending';
+}
+
 function selectPacingWord(kind: MovementKind, segment: PacingSegment): PacingWord | null {
   if (kind === 'flow') return null;
   if (kind === 'breath') return BREATH_WORDS[segment.phase] ?? null;
@@ -43,13 +49,13 @@ function schedulePacing(
   cues: readonly ScheduledEffect[],
 ): ScheduledEffect[] {
   const word = selectPacingWord(kind, segment);
-  const atMs = cues.reduce(
-    (candidateMs, cue) =>
-      Math.abs(cue.atMs - candidateMs) < CUE_CLEARANCE_MS
-        ? cue.atMs + CUE_CLEARANCE_MS
-        : candidateMs,
-    segment.startMs,
-  );
+  const isReturnWord = word !== null && segment.phase === 'return';
+  let atMs = segment.startMs;
+  for (const cue of cues) {
+    const clearanceMs =
+      isReturnWord && isEndingCue(cue) ? RETURN_WORD_CLEARANCE_MS : CUE_CLEARANCE_MS;
+    if (Math.abs(cue.atMs - atMs) < clearanceMs) atMs = cue.atMs + clearanceMs;
+  }
   // A tone marks an exact moment, so a delayed one would mislead.
   const tone = atMs === segment.startMs ? (PACING_TONES[segment.phase] ?? null) : null;
   if (atMs >= segment.endMs || (word === null && tone === null)) return [];
