@@ -15,6 +15,7 @@ import { loadCoachVoice, type CoachVoice } from '../voice/coachVoice';
 import { Narrator } from '../voice/narrator';
 
 const CHECKPOINT_INTERVAL_MS = 3000;
+const HALTING_EVENTS: readonly PlayerEvent['type'][] = ['pause', 'interrupt', 'stop'];
 
 /** Drives one session outside React: performs the player's effects and sleeps until its deadline. */
 class SessionRunner {
@@ -39,6 +40,9 @@ class SessionRunner {
     const narrator = new Narrator(voice, {
       isVoiceOn: () => useSettings.getState().voiceOn,
       onEngineFailure: () => this.updateSession({ hasVoiceFailed: true }),
+      onSuperseded: () => {
+        if (this.session.player.phase === 'ended') this.releaseAudio();
+      },
     });
     this.coach = new Coach(narrator, (announcementId) =>
       this.dispatchEvent({ type: 'announcementEnded', announcementId }),
@@ -49,8 +53,8 @@ class SessionRunner {
     const previous = this.session.player;
     if (previous.phase === 'ended') return;
     // A session that is stopped during a pause ended when the pause began.
-    const isStopWhilePaused = event.type === 'stop' && previous.pauseReason !== null;
-    const now = isStopWhilePaused ? previous.updatedAt : getServices().clock.now();
+    const keepsPauseTime = previous.pauseReason !== null && HALTING_EVENTS.includes(event.type);
+    const now = keepsPauseTime ? previous.updatedAt : getServices().clock.now();
     const { state: player, effects } = reducePlayer(previous, event, now);
     this.updateSession({ player });
     for (const effect of effects) this.coach.performEffect(effect, player);

@@ -3,6 +3,7 @@ import { launchWithSurfaces } from '../../../test/surfaceHarness';
 import { startTodayWorkout } from '../session/start';
 import { sendPlayerCommand } from '../session/store';
 import { updateSettings } from '../settings';
+import { speakWithWatchdog } from '../voice/watchdog';
 
 const PAUSE_TIMEOUT_MS = 30 * 60_000;
 
@@ -34,6 +35,13 @@ test('follows the sound setting', async () => {
 test('pauses for a call', () => {
   app.services.interruptions.emit();
   expect(getMode()).toBe('paused');
+});
+
+test('stops when other speech cuts off the closing words', async () => {
+  await leaveEveryStep('skip');
+  speakWithWatchdog({ text: 'A sample', rate: 1, language: 'en' }, () => undefined);
+  await advanceTime(0);
+  expect(getMode()).toBe('off');
 });
 
 test('keeps running during the closing words', async () => {

@@ -10,6 +10,8 @@ import { speakWithWatchdog } from './watchdog';
 interface NarratorOptions {
   readonly isVoiceOn: () => boolean;
   readonly onEngineFailure?: () => void;
+  /** Called instead of an announcement's `onEnd` when another narrator cuts it off. */
+  readonly onSuperseded?: () => void;
 }
 
 /** Speaks one text at a time for one session or sample, and shows each voice problem once. */
@@ -60,6 +62,7 @@ export class Narrator {
 
   private speakAnnouncement(text: string, onEnd: () => void): void {
     this.cancelCurrent = speakWithWatchdog(this.createUtterance(text), (outcome) => {
+      if (outcome === 'superseded') return this.options.onSuperseded?.();
       if (outcome !== 'done') this.reportEngineFailure();
       if (outcome === 'error') this.startTimer(onEnd, estimateReadingMs(text));
       else onEnd();

@@ -8,11 +8,11 @@ const MIN_START_TIMEOUT_MS = 5000;
 const MAX_UNSTARTED_POLL_COUNT = 20;
 const MAX_POLL_COUNT = 120;
 
-/** `timeout` comes only after the text's reading time has passed. */
-export type SpeechOutcome = 'done' | 'error' | 'timeout';
+/** `timeout` comes only after the text's reading time. `superseded` means that another began. */
+export type SpeechOutcome = 'done' | 'error' | 'timeout' | 'superseded';
 
 /** The engine has one queue, and `stop()` clears all of it, so one utterance is active at a time. */
-let cancelActiveUtterance: (() => void) | undefined;
+let supersedeActiveUtterance: (() => void) | undefined;
 
 /**
  * Speaks `utterance` and calls `onOutcome` exactly once, unless the returned function cancels it.
@@ -54,8 +54,8 @@ export function speakWithWatchdog(
     }, delayMs);
   }
 
-  cancelActiveUtterance?.();
-  cancelActiveUtterance = () => settleUtterance('cancelled');
+  supersedeActiveUtterance?.();
+  supersedeActiveUtterance = () => settleUtterance('superseded');
   speaker.speak(utterance, {
     onStart: () => {
       hasStarted = true;
@@ -63,5 +63,5 @@ export function speakWithWatchdog(
     onDone: () => settleUtterance('done'),
     onError: () => settleUtterance('error'),
   });
-  return cancelActiveUtterance;
+  return () => settleUtterance('cancelled');
 }
