@@ -1,10 +1,9 @@
 import type { LocalDate } from './localDate';
 
-export const SESSION_SOURCES = ['program', 'focus', 'quick', 'routine'] as const;
 export const RATINGS = ['easy', 'right', 'hard'] as const;
 export const STEP_OUTCOMES = ['done', 'skipped', 'dropped', 'unfinished'] as const;
 
-export type SessionSource = (typeof SESSION_SOURCES)[number];
+export type SessionSource = 'program' | 'focus' | 'quick' | 'routine';
 export type Rating = (typeof RATINGS)[number];
 
 /** What is known about a session when it starts. Times are epoch milliseconds. */

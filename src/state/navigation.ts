@@ -7,7 +7,9 @@ import type { AccessTarget } from '@/domain/access';
 
 import { enrollInProgram } from './enrollments';
 import { checkAccess } from './entitlement';
+import { endResumableProgramDay } from './session/recovery';
 import {
+  resumeSession,
   startSession,
   startTodayWorkout,
   type SessionRequest,
@@ -44,6 +46,10 @@ export function openTodayWorkout(): void {
   showStartResult(startTodayWorkout());
 }
 
+export function openResumableSession(): void {
+  showStartResult(resumeSession());
+}
+
 /** Resolves false after opening the Paywall or asking the user to connect. */
 export async function requestAccess(target: AccessTarget): Promise<boolean> {
   const access = await checkAccess(target);
@@ -55,6 +61,7 @@ export async function requestAccess(target: AccessTarget): Promise<boolean> {
 export async function activateProgram(programId: string): Promise<void> {
   if (!(await requestAccess({ kind: 'program', program: getProgram(programId), dayIndex: 1 })))
     return;
+  await endResumableProgramDay();
   await enrollInProgram(programId);
   goToToday();
 }

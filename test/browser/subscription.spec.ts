@@ -30,7 +30,8 @@ test('after day 10, a free user finds day 11 locked, and it opens the Paywall', 
   await moveToDate(page, 1);
 
   await expect(page.getByTestId('today-day')).toHaveText('Day 11 of 14');
-  await getButton(page, 'Unlock day 11').click();
+  await expect(getButton(page, 'Unlock day 11')).toBeVisible();
+  await page.getByTestId('today-day').click();
   await expect(page).toHaveURL('/paywall');
   await expect(page.getByRole('radio', { name: 'Yearly $29.99 a year' })).toBeChecked();
 });

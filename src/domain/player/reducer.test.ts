@@ -83,6 +83,13 @@ describe('pausing', () => {
       6,
     ]);
   });
+
+  test('resuming a rest replays its cue', () => {
+    const driver = startWorking();
+    driver.runFor(34_000);
+    driver.sendEvent('pause');
+    expect(driver.sendEvent('resume')).toContainEqual({ type: 'cue', cue: 'rest' });
+  });
 });
 
 describe('wall-clock timing', () => {

@@ -30,8 +30,6 @@ function pausePlayer(state: PlayerState, pauseReason: PauseReason): Transition |
 
 function resumePlayer(state: PlayerState): Transition | null {
   if (!state.pauseReason) return null;
-  // A rest has no instruction to replay, and the next announcement follows it.
-  if (state.phase === 'rest') return { state: { ...state, pauseReason: null }, effects: [] };
   return isWorkComplete(state) ? enterRest(state) : enterAnnouncement(state, 'announce');
 }
 

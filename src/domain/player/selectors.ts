@@ -48,13 +48,13 @@ export function isTimerRunning(state: PlayerState): boolean {
 }
 
 /** Elapsed time of the current phase at `now`. A clock set backwards adds nothing. */
-export function getPhaseElapsedMs(state: PlayerState, now: number): number {
+function getPhaseElapsedMs(state: PlayerState, now: number): number {
   const deltaMs = isTimerRunning(state) ? Math.max(0, now - state.updatedAt) : 0;
   return Math.min(state.phaseDurationMs, state.phaseElapsedMs + deltaMs);
 }
 
 /** The countdown at `now`: the timed phase's remainder, or the work time that is waiting to start. */
-export function getRemainingMs(state: PlayerState, now: number): number {
+function getRemainingMs(state: PlayerState, now: number): number {
   return isTimerRunning(state) || state.phase === 'rest'
     ? state.phaseDurationMs - getPhaseElapsedMs(state, now)
     : getSideRemainingMs(state);

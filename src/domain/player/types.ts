@@ -1,15 +1,6 @@
 import type { Plan } from '../plan';
 
-export const CUES = [
-  'countdown',
-  'start',
-  'halfway',
-  'ending',
-  'switch',
-  'rest',
-  'finish',
-] as const;
-export type Cue = (typeof CUES)[number];
+export type Cue = 'countdown' | 'start' | 'halfway' | 'ending' | 'switch' | 'rest' | 'finish';
 
 export type PacingTone = 'rise' | 'fall';
 export type PacingWord = 'again' | 'hold' | 'release' | 'inhale' | 'exhale';

@@ -7,7 +7,7 @@ import { getExercise } from '@/content/exercises';
 import type { Checkpoint } from '@/domain/checkpoint';
 import { getStep } from '@/domain/player/selectors';
 import { useTranslation } from '@/i18n';
-import { openTodayWorkout } from '@/state/navigation';
+import { openResumableSession } from '@/state/navigation';
 import { getSessionTitle } from '@/state/session/labels';
 import { endResumableSession } from '@/state/session/recovery';
 import { useAsyncAction } from '@/state/useAsyncAction';
@@ -38,7 +38,7 @@ export function ResumeCard({ checkpoint: { header, progress } }: { checkpoint: C
         variant="accent"
         icon="play-arrow"
         label={t('player.resume')}
-        onPress={openTodayWorkout}
+        onPress={openResumableSession}
       />
       <Button variant="secondary" label={t('player.endSession')} onPress={() => ending.run()} />
     </HeroCard>

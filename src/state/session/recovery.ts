@@ -16,6 +16,12 @@ export async function endResumableSession(): Promise<string | undefined> {
   return log?.id;
 }
 
+/** For a change of main program, after which Today must not offer a day of the old one. */
+export async function endResumableProgramDay(): Promise<void> {
+  if (useSessionStore.getState().resumable?.header.source === 'program')
+    await endResumableSession();
+}
+
 /** If the write fails, the session stays on offer, so nothing is lost. */
 async function endResumableSessionIfExpired(): Promise<void> {
   const { resumable } = useSessionStore.getState();

@@ -1,5 +1,6 @@
 import { getProgram, getProgramDay } from '@/content/programs';
 import type { Access, AccessTarget } from '@/domain/access';
+import type { Checkpoint } from '@/domain/checkpoint';
 import { getLatestPlayableDay, type Enrollment } from '@/domain/enrollment';
 import { toLocalDate } from '@/domain/localDate';
 import { createProgress } from '@/domain/player/reducer';
@@ -78,7 +79,19 @@ async function runProgramDay(programId: string, dayIndex: number): Promise<Start
   return runItems(items, { source: 'program', refId: programId, dayIndex }, enrollment);
 }
 
+/** Performs no access check, because the session passed one when it began. */
+async function runCheckpoint({ header, progress }: Checkpoint): Promise<StartResult> {
+  await runSession(header, progress);
+  return 'started';
+}
+
+function isSameProgramDay(request: SessionRequest, { refId, dayIndex }: SessionHeader): boolean {
+  return request.kind === 'program' && request.programId === refId && request.dayIndex === dayIndex;
+}
+
 async function runRequest(request: SessionRequest): Promise<StartResult> {
+  const { resumable } = useSessionStore.getState();
+  if (resumable && isSameProgramDay(request, resumable.header)) return runCheckpoint(resumable);
   const target: AccessTarget =
     request.kind === 'program' ? { ...request, program: getProgram(request.programId) } : request;
   const access = await checkAccess(target);
@@ -101,14 +114,19 @@ export function startSession(request: SessionRequest): Promise<StartResult> {
   return guardStart(() => runRequest(request));
 }
 
-/** Continues the resumable session if there is one. It passed the access check when it began. */
+/** Accepts the offer that is on screen, even if its 30 minutes have run out since it appeared. */
+export function resumeSession(): Promise<StartResult> {
+  return enqueueTask(async () => {
+    const { resumable } = useSessionStore.getState();
+    return resumable ? runCheckpoint(resumable) : 'alreadyRunning';
+  });
+}
+
+/** Continues the resumable session if there is one. */
 export function startTodayWorkout(): Promise<StartResult> {
   return guardStart(async () => {
     const { resumable } = useSessionStore.getState();
-    if (resumable) {
-      await runSession(resumable.header, resumable.progress);
-      return 'started';
-    }
+    if (resumable) return runCheckpoint(resumable);
     const workout = getTodayWorkout();
     if (workout.status === 'noProgram' || workout.status === 'finished') return 'needsProgram';
     return runRequest({
