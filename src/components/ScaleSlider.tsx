@@ -2,17 +2,19 @@ import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useFontScale, useTheme } from '@/theme';
 
 import { Adjustable } from './Adjustable';
 import { Card } from './Card';
-import { IconButton } from './IconButton';
+import { ClearButton } from './ClearButton';
+import { FittedText } from './FittedText';
 import { Text } from './Text';
 import { getWebProps } from './webProps';
 
 const MAX_VALUE = 10;
 const UNSET_POSITION = 5;
-const UNSET_SYMBOL = '–';
+/** At 100% text. Fixed, so that a drag does not rewrap the label and move the slider. */
+const VALUE_WIDTH = 104;
 
 export interface ScaleSliderProps {
   label: string;
@@ -38,6 +40,7 @@ export function ScaleSlider({
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const { t, format, isRtl } = useTranslation();
+  const fontScale = useFontScale();
   const isSet = value !== null;
   const position = value ?? UNSET_POSITION;
   const valueText = isSet ? format.number(value) : t('kit.notSet');
@@ -48,29 +51,27 @@ export function ScaleSlider({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
-        <Text aria-hidden variant="bodyStrong" style={styles.label}>
+        <FittedText
+          aria-hidden
+          variant="bodyStrong"
+          style={[styles.label, { flexBasis: sizes.minLabelWidth * fontScale }]}
+        >
           {label}
-        </Text>
-        <View style={styles.value}>
+        </FittedText>
+        <View style={[styles.value, { width: VALUE_WIDTH * fontScale }]}>
+          {isSet && onClear && <ClearButton fieldLabel={label} onPress={onClear} />}
           <Text
             aria-hidden
-            variant="headline"
+            variant={isSet ? 'headline' : 'bodySmall'}
             tone={isSet ? 'default' : 'quiet'}
             align="end"
             tabular
+            style={styles.valueText}
           >
-            {isSet ? valueText : UNSET_SYMBOL}
+            {valueText}
           </Text>
-          {isSet && onClear && (
-            <IconButton
-              icon="close"
-              variant="plain"
-              label={t('catalog.clearSelection')}
-              onPress={onClear}
-            />
-          )}
         </View>
       </View>
       {/* The native slider has no name of its own, and speaks its value as a percentage. */}
@@ -115,22 +116,25 @@ export function ScaleSlider({
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+  card: { paddingTop: spacing.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   lineEnd: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
   },
-  label: { flex: 1 },
-  // Room for two digits and the button, so that a drag does not rewrap the label and move the slider.
+  label: { flexGrow: 1 },
   value: {
-    minWidth: sizes.chip + sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
   },
+  valueText: { minWidth: sizes.chip },
   slider: { height: sizes.touchTarget },
   thumb: { width: sizes.thumb, height: sizes.thumb, borderRadius: radii.pill },
 }));

@@ -22,7 +22,7 @@ export interface DiaryStamp {
 
 export interface DiaryValues {
   readonly comfort: number;
-  /** `stiffness` and `headache` are null in an entry made by Feedback or a shortcut. */
+  /** In this and the following fields, null means that the user gave no answer. */
   readonly stiffness: number | null;
   readonly headache: boolean | null;
   readonly systolic: number | null;

@@ -5,7 +5,7 @@ import type { DiaryValues } from '@/domain/diary';
 import { useTranslation } from '@/i18n';
 import { createStyles } from '@/theme';
 
-/** The recorded values of an entry. A null value is left out. */
+/** The recorded values of an entry. A null value is left out. The readings wrap as a group. */
 export function EntryValues({ values }: { values: DiaryValues }) {
   const styles = useStyles();
   const { t, format } = useTranslation();
@@ -22,20 +22,27 @@ export function EntryValues({ values }: { values: DiaryValues }) {
           value={t(headache ? 'common.yes' : 'common.no')}
         />
       )}
-      {systolic !== null && diastolic !== null && (
-        <LabelledValue
-          label={t('diary.pressure')}
-          value={`${format.number(systolic)}/${format.number(diastolic)}`}
-        />
+      {(systolic !== null || pulse !== null) && (
+        <View style={styles.values}>
+          {systolic !== null && diastolic !== null && (
+            <LabelledValue
+              label={t('diary.pressure')}
+              value={`${format.number(systolic)}/${format.number(diastolic)}`}
+            />
+          )}
+          {pulse !== null && (
+            <LabelledValue label={t('diary.pulse')} value={format.number(pulse)} />
+          )}
+        </View>
       )}
-      {pulse !== null && <LabelledValue label={t('diary.pulse')} value={format.number(pulse)} />}
     </View>
   );
 }
 
 function LabelledValue({ label, value }: { label: string; value: string }) {
+  const styles = useStyles();
   return (
-    <View>
+    <View style={styles.value}>
       <Text variant="caption" tone="quiet">
         {label}
       </Text>
@@ -47,5 +54,12 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    columnGap: spacing.xl,
+    rowGap: spacing.sm,
+  },
+  value: { maxWidth: '100%' },
 }));

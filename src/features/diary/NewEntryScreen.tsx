@@ -6,10 +6,11 @@ import { getServices } from '@/services';
 
 import { EntryForm } from './EntryForm';
 
+/** Every entry has a comfort, so the form shows one first. The other fields start unanswered. */
 const INITIAL_VALUES: DiaryValues = {
   comfort: 5,
   stiffness: null,
-  headache: false,
+  headache: null,
   systolic: null,
   diastolic: null,
   pulse: null,

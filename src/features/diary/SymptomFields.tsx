@@ -1,13 +1,17 @@
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
+import { ClearButton } from '@/components/ClearButton';
 import { ScaleSlider } from '@/components/ScaleSlider';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useTranslation } from '@/i18n';
+import { createStyles } from '@/theme';
 
 import type { EntryFieldProps } from './useEntryForm';
 
 export function SymptomFields({ control }: EntryFieldProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { field: comfort } = useController({ control, name: 'comfort' });
   const { field: stiffness } = useController({ control, name: 'stiffness' });
@@ -32,17 +36,33 @@ export function SymptomFields({ control }: EntryFieldProps) {
       <SectionTitle
         title={t('diary.headache')}
         trailing={
-          <SegmentedControl
-            label={t('diary.headache')}
-            options={[
-              { value: false, label: t('common.no') },
-              { value: true, label: t('common.yes') },
-            ]}
-            value={headache.value}
-            onChange={headache.onChange}
-          />
+          <View style={styles.answer}>
+            <View style={styles.clearSlot}>
+              {headache.value !== null && (
+                <ClearButton
+                  fieldLabel={t('diary.headache')}
+                  onPress={() => headache.onChange(null)}
+                />
+              )}
+            </View>
+            <SegmentedControl
+              label={t('diary.headache')}
+              options={[
+                { value: false, label: t('common.no') },
+                { value: true, label: t('common.yes') },
+              ]}
+              value={headache.value}
+              onChange={headache.onChange}
+            />
+          </View>
         }
       />
     </>
   );
 }
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  answer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginStart: 'auto' },
+  // Reserved while empty, so that the first answer does not rewrap the line.
+  clearSlot: { width: sizes.touchTarget },
+}));
