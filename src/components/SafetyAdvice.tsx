@@ -18,6 +18,16 @@ export function SafetyAdvice() {
         title={t('onboarding.askTitle')}
         body={t('onboarding.askBody')}
       />
+      <WarningSigns />
+    </View>
+  );
+}
+
+/** The symptoms that need a doctor, and those that need emergency services. */
+export function WarningSigns() {
+  const { t } = useTranslation();
+  return (
+    <>
       <InfoItem
         icon="front-hand"
         title={t('onboarding.stopTitle')}
@@ -29,6 +39,6 @@ export function SafetyAdvice() {
         title={t('onboarding.emergencyTitle')}
         body={t('onboarding.emergencyBody')}
       />
-    </View>
+    </>
   );
 }

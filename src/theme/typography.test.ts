@@ -20,3 +20,7 @@ describe.each(['ar', 'he', 'hi', 'th', 'ja', 'ko', 'zh-Hans'])('a title in %s', 
     expect(style.lineHeight).toBeGreaterThan(getTextStyle('title', 'en').lineHeight);
   });
 });
+
+it('gives the countdown the same line height in Hindi as in English', () => {
+  expect(getTextStyle('display', 'hi').lineHeight).toBe(getTextStyle('display', 'en').lineHeight);
+});

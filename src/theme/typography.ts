@@ -10,10 +10,27 @@ interface TypeSpec {
   readonly tracking?: number;
   /** Large sizes scale less than body text, as the platforms' own type ramps do. */
   readonly maxScale?: number;
+  /** Digits have no stacked marks, so their line height is the same in every script. */
+  readonly isNumeric?: boolean;
 }
 
 const TYPE_SCALE = {
-  display: { weight: 'semibold', size: 64, lineHeight: 70, tracking: -0.03, maxScale: 1.1 },
+  display: {
+    weight: 'semibold',
+    size: 64,
+    lineHeight: 70,
+    tracking: -0.03,
+    maxScale: 1.1,
+    isNumeric: true,
+  },
+  displaySmall: {
+    weight: 'semibold',
+    size: 48,
+    lineHeight: 50,
+    tracking: -0.03,
+    maxScale: 1.1,
+    isNumeric: true,
+  },
   title: { weight: 'semibold', size: 32, lineHeight: 38, tracking: -0.03, maxScale: 1.4 },
   headline: { weight: 'semibold', size: 24, lineHeight: 31, tracking: -0.02, maxScale: 1.6 },
   subhead: { weight: 'semibold', size: 20, lineHeight: 24, tracking: -0.01, maxScale: 1.8 },
@@ -53,7 +70,7 @@ export function getTextStyle(
   language: string,
   maxScale = getMaxFontScale(variant),
 ): TextStyle {
-  const { weight, tracking = 0, ...unscaled }: TypeSpec = TYPE_SCALE[variant];
+  const { weight, tracking = 0, isNumeric, ...unscaled }: TypeSpec = TYPE_SCALE[variant];
   const scale = Math.min(STYLE_FONT_SCALE, maxScale ?? Infinity);
   const size = unscaled.size * scale;
   const lineHeight = unscaled.lineHeight * scale;
@@ -69,7 +86,7 @@ export function getTextStyle(
   return {
     fontWeight: SYSTEM_FONT_WEIGHTS[weight],
     fontSize: size,
-    lineHeight: Math.max(lineHeight, Math.ceil(size * lineRatio)),
+    lineHeight: isNumeric ? lineHeight : Math.max(lineHeight, Math.ceil(size * lineRatio)),
   };
 }
 

@@ -14,7 +14,13 @@ import { useIsVoiceAudible } from './useIsVoiceAudible';
 import { usePlayer } from './usePlayer';
 
 const REGULAR_MIN_WINDOW = { width: 360, height: 700 };
-const RING_SIZES = { regular: 168, compact: 136 };
+/** The ring's diameter, and the text variants for a countdown in seconds, in m:ss, and the status. */
+const RING_LAYOUTS = {
+  regular: { diameter: 168, seconds: 'display', minutes: 'displaySmall', status: 'bodyStrong' },
+  compact: { diameter: 136, seconds: 'displaySmall', minutes: 'title', status: 'label' },
+} as const;
+/** Two lines of status must fit inside the ring. */
+const MAX_STATUS_SCALE = 1.1;
 
 export function CountdownRing() {
   const styles = useStyles();
@@ -23,26 +29,31 @@ export function CountdownRing() {
   const isMotionReduced = useReducedMotion();
   const { width, height } = useWindowDimensions();
   const isVoiceAudible = useIsVoiceAudible();
-  const { seconds, percent, statusKey, canCut, spokenSeconds } = usePlayer((player) => ({
-    seconds: player.phase === 'ended' ? 0 : getRemainingSeconds(player, player.updatedAt),
-    percent: getRingPercent(player),
-    statusKey: getStatusKey(player, isVoiceAudible),
-    canCut: isAnnouncing(player),
-    spokenSeconds: getSpokenSeconds(player),
-  }));
+  const { seconds, percent, statusKey, canCut, isPaused, isResting, spokenSeconds } = usePlayer(
+    (player) => ({
+      seconds: player.phase === 'ended' ? 0 : getRemainingSeconds(player, player.updatedAt),
+      percent: getRingPercent(player),
+      statusKey: getStatusKey(player, isVoiceAudible),
+      canCut: isAnnouncing(player),
+      isPaused: player.pauseReason !== null,
+      isResting: player.phase === 'rest',
+      spokenSeconds: getSpokenSeconds(player),
+    }),
+  );
   const isRegular = width >= REGULAR_MIN_WINDOW.width && height >= REGULAR_MIN_WINDOW.height;
+  const layout = isRegular ? RING_LAYOUTS.regular : RING_LAYOUTS.compact;
   const hasMinutes = seconds >= 60;
 
   return (
-    <View>
+    <View style={isResting && styles.resting}>
       <AnimatedCircularProgress
-        size={isRegular ? RING_SIZES.regular : RING_SIZES.compact}
+        size={layout.diameter}
         width={spacing.sm + spacing.xxs}
         fill={percent}
         rotation={0}
         lineCap="round"
         duration={isMotionReduced ? 0 : motion.slow}
-        tintColor={colors.primary}
+        tintColor={isPaused ? colors.textQuiet : colors.primary}
         backgroundColor={colors.card}
       />
       <View
@@ -52,7 +63,8 @@ export function CountdownRing() {
         style={[styles.overlay, styles.content]}
       >
         <Text
-          variant={isRegular && !hasMinutes ? 'display' : 'title'}
+          variant={hasMinutes ? layout.minutes : layout.seconds}
+          tone={isPaused ? 'quiet' : 'default'}
           align="center"
           tabular
           ltr
@@ -64,13 +76,12 @@ export function CountdownRing() {
         </Text>
         <View aria-hidden style={styles.status}>
           {statusKey === 'player.status.listen' && (
-            <Icon name="graphic-eq" size={sizes.iconSmall} tone="quiet" />
+            <Icon name="graphic-eq" size={sizes.iconSmall} />
           )}
           <Text
-            variant="label"
-            tone="quiet"
+            variant={layout.status}
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_STATUS_SCALE}
             testID="player-status"
           >
             {t(statusKey)}
@@ -90,15 +101,17 @@ export function CountdownRing() {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  resting: { borderRadius: radii.pill, backgroundColor: colors.tint },
   overlay: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.pill },
-  content: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  content: { alignItems: 'center', justifyContent: 'center' },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
-    maxWidth: '100%',
+    // The ring's inner width at the height of the status.
+    maxWidth: '72%',
   },
   pressed: { borderWidth: sizes.border, borderColor: colors.primary },
 }));

@@ -23,6 +23,7 @@ export function ExerciseText() {
   }));
   // A screen reader speaks the exercise only when the coach does not, so the two never overlap.
   useAnnouncement(isVoiceAudible ? undefined : announcement);
+  const isSpoken = isVoiceAudible && !isInterrupted;
 
   return (
     <ScrollView
@@ -34,7 +35,7 @@ export function ExerciseText() {
       <FittedText variant="headline" align="center" heading={1} testID="player-name">
         {t(exercise.titleKey)}
       </FittedText>
-      <FittedText variant="bodySmall" align="center" tone={isInterrupted ? 'default' : 'quiet'}>
+      <FittedText variant="bodySmall" align="center" tone={isSpoken ? 'quiet' : 'default'}>
         {t(isInterrupted ? 'player.interrupted' : exercise.instructionKey)}
       </FittedText>
     </ScrollView>

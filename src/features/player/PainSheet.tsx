@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { WarningSigns } from '@/components/SafetyAdvice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { isWorkComplete } from '@/domain/player/selectors';
@@ -30,18 +30,9 @@ export function PainSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      <Notice
-        icon="medical-services"
-        title={t('onboarding.stopTitle')}
-        message={t('onboarding.stopBody')}
-      />
-      <Notice
-        variant="warning"
-        title={t('onboarding.emergencyTitle')}
-        message={t('onboarding.emergencyBody')}
-      />
+      <WarningSigns />
       {canDrop && (
-        <Text variant="bodySmall" tone="quiet">
+        <Text variant="bodySmall" align="center">
           {t('player.dropHint')}
         </Text>
       )}
