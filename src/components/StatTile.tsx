@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useFillColor, useSurface } from '@/theme';
+import { createStyles, useFillColor, useIsNarrow, useSurface } from '@/theme';
 
 import { Text } from './Text';
 
@@ -16,13 +16,10 @@ export function StatTile({ value, label, style, testID }: StatTileProps) {
   const styles = useStyles();
   const isOnHero = useSurface() === 'hero';
   const backgroundColor = useFillColor();
+  const tileStyle = [styles.tile, useIsNarrow() && styles.narrowTile, { backgroundColor }];
 
   return (
-    <View
-      accessible
-      testID={testID}
-      style={[styles.stat, !isOnHero && [styles.tile, { backgroundColor }], style]}
-    >
+    <View accessible testID={testID} style={[styles.stat, !isOnHero && tileStyle, style]}>
       <Text
         variant={isOnHero ? 'title' : 'headline'}
         tone={isOnHero ? 'accent' : 'default'}
@@ -46,4 +43,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.xl,
   },
+  narrowTile: { paddingHorizontal: spacing.md },
 }));

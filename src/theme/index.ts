@@ -16,3 +16,4 @@ export {
   type TextVariant,
 } from './typography';
 export { useIsNarrow, useIsVeryNarrow } from './useIsNarrow';
+export { useIsShort } from './useIsShort';

@@ -1,3 +1,4 @@
+import { openApp, playToEnd, startGentleStart } from './support/app';
 import { expect, test } from './support/fixtures';
 import { collectInEachLanguage } from './support/languages';
 import { findLayoutFaults } from './support/layoutFaults';
@@ -33,4 +34,17 @@ test('at 200%, body text doubles and a headline stops at its own limit', async (
   await page.goto('/');
   await expect(page.getByText('Napewell is for general wellbeing')).toHaveCSS('font-size', '32px');
   await expect(page.getByText('Before you start')).toHaveCSS('font-size', '38.4px');
+});
+
+test('Feedback shows its three answers without scrolling', async ({ page }) => {
+  await openApp(page);
+  await startGentleStart(page);
+  await playToEnd(page);
+  await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
+});
+
+test('the Paywall shows both prices without scrolling', async ({ page }) => {
+  await openApp(page, '/paywall');
+  await expect(page.getByText(/ a year$/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/ a month$/)).toBeInViewport({ ratio: 1 });
 });

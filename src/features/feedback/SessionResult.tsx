@@ -11,7 +11,7 @@ import type { SessionLog } from '@/domain/sessionLog';
 import { useTranslation, type Translator } from '@/i18n';
 import { getSessionTitle } from '@/state/session/labels';
 import { useStreaks } from '@/state/useStreaks';
-import { createStyles } from '@/theme';
+import { createStyles, useIsShort } from '@/theme';
 
 interface SessionResultProps {
   log: SessionLog;
@@ -40,12 +40,13 @@ export function SessionResult({ log, enrollment }: SessionResultProps) {
   const translator = useTranslation();
   const { t, format } = translator;
   const { current: streak } = useStreaks();
+  const isShort = useIsShort();
   const { title, detail } = getHeroTexts({ log, enrollment }, translator);
   const doneCount = log.steps.filter(({ outcome }) => outcome === 'done').length;
   return (
     <>
-      <Card variant="hero" style={styles.hero}>
-        <IconTile icon={log.completed ? 'check' : 'timelapse'} variant="accent" />
+      <Card variant="hero" style={[styles.hero, !isShort && styles.tallHero]}>
+        {!isShort && <IconTile icon={log.completed ? 'check' : 'timelapse'} variant="accent" />}
         <View>
           <FittedText variant="title" tone="accent" heading={1}>
             {title}
@@ -71,6 +72,7 @@ export function SessionResult({ log, enrollment }: SessionResultProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  hero: { gap: spacing.md, paddingVertical: spacing.xl },
+  hero: { gap: spacing.md },
+  tallHero: { paddingVertical: spacing.xl },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -1,16 +1,12 @@
-import { useWindowDimensions } from 'react-native';
-
 import { BrandCard } from '@/components/BrandCard';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { SafetyAdvice } from '@/components/SafetyAdvice';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/i18n';
+import { useIsShort } from '@/theme';
 
 import { OnboardingStep } from './OnboardingStep';
-
-/** In a shorter window, the card would push the advice out of view. */
-const BRAND_CARD_MIN_HEIGHT = 780;
 
 interface DisclaimerStepProps {
   isAcknowledged: boolean;
@@ -24,26 +20,31 @@ export function DisclaimerStep({
   onContinue,
 }: DisclaimerStepProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
+  const checkbox = (
+    <Row
+      role="checkbox"
+      variant="card"
+      title={t('onboarding.accept')}
+      selected={isAcknowledged}
+      onPress={() => onAcknowledgedChange(!isAcknowledged)}
+    />
+  );
   const footer = (
     <>
-      <Row
-        role="checkbox"
-        variant="card"
-        title={t('onboarding.accept')}
-        selected={isAcknowledged}
-        onPress={() => onAcknowledgedChange(!isAcknowledged)}
-      />
+      {!isShort && checkbox}
       <Button label={t('common.continue')} disabled={!isAcknowledged} onPress={onContinue} />
     </>
   );
   return (
     <OnboardingStep stepNumber={1} footer={footer}>
-      {height >= BRAND_CARD_MIN_HEIGHT && <BrandCard overline={t('onboarding.welcome')} />}
+      {!isShort && <BrandCard overline={t('onboarding.welcome')} />}
       <Text variant="headline" heading>
         {t('onboarding.safetyTitle')}
       </Text>
       <SafetyAdvice />
+      {/* Where the advice scrolls, the user reaches its end before acknowledging it. */}
+      {isShort && checkbox}
     </OnboardingStep>
   );
 }

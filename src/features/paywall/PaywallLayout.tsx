@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
 import { FittedText } from '@/components/FittedText';
@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { MAIN_PROGRAMS } from '@/content/programs';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
-import { createStyles, useFontScale, useTheme } from '@/theme';
+import { createStyles, useIsShort, useTheme } from '@/theme';
 
 const UNLOCK_KEYS = [
   'paywall.unlockSessions',
@@ -18,25 +18,23 @@ const UNLOCK_KEYS = [
   'paywall.unlockBuilder',
 ] as const;
 
-/** In points at 100% text. A shorter window omits the posters, to keep the prices in view. */
-const POSTERS_MIN_HEIGHT = 740;
-
 interface PaywallLayoutProps {
+  /** Shown at the end of the top bar. */
+  trailing?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** The hero and the unlocks, which every state of the Paywall shows above `children`. */
-export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
+export function PaywallLayout({ trailing, footer, children }: PaywallLayoutProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const isShort = useIsShort();
   return (
-    <InnerScreen backKind="close" onBack={goBack} footer={footer}>
+    <InnerScreen backKind="close" onBack={goBack} trailing={trailing} footer={footer}>
       <HeroCard>
-        {height / fontScale >= POSTERS_MIN_HEIGHT && (
+        {!isShort && (
           <View style={styles.posters}>
             {MAIN_PROGRAMS.map(({ id, coverExerciseId }) => (
               <View key={id} style={styles.flexible}>
@@ -70,6 +68,6 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
 const useStyles = createStyles(({ spacing }) => ({
   posters: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
-  unlocks: { gap: spacing.sm, paddingVertical: spacing.xs },
+  unlocks: { gap: spacing.sm },
   unlock: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import type { Billing, BillingPlan } from '@/services/billing';
 import { purchasePlan, restorePurchases } from '@/state/purchases';
 import { useAsyncAction } from '@/state/useAsyncAction';
+import { useIsShort } from '@/theme';
 
 import { PaywallLayout } from './PaywallLayout';
 import { PlanPicker } from './PlanPicker';
@@ -15,6 +16,7 @@ import { useBillingPlans } from './useBillingPlans';
 
 export function SubscriptionOffer({ billing }: { billing: Billing }) {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   const query = useBillingPlans(billing);
   const [chosenPlan, setChosenPlan] = useState<BillingPlan>();
   const purchase = useAsyncAction(purchasePlan);
@@ -22,33 +24,40 @@ export function SubscriptionOffer({ billing }: { billing: Billing }) {
   const selectedPlan = query.status === 'ready' ? (chosenPlan ?? query.plans[0]) : undefined;
   const isPending = purchase.isPending || restoration.isPending;
 
+  // A short window has Restore in the top bar, which leaves room for both plans.
+  const restoreButton = (
+    <Button
+      variant="secondary"
+      compact={isShort}
+      label={t('paywall.restore')}
+      loading={restoration.isPending}
+      disabled={isPending}
+      onPress={() => restoration.run()}
+    />
+  );
   const footer = (
     <>
-      <Text variant="caption" tone="quiet" align="center">
-        {t('paywall.terms')}
-      </Text>
       {query.status === 'error' ? (
         <Button icon="refresh" label={t('common.retry')} onPress={query.retry} />
       ) : (
-        <Button
-          label={t('paywall.subscribe')}
-          loading={purchase.isPending}
-          disabled={isPending || !selectedPlan}
-          onPress={() => selectedPlan && purchase.run(selectedPlan.productId)}
-        />
+        <>
+          <Text variant="caption" tone="quiet" align="center">
+            {t('paywall.terms')}
+          </Text>
+          <Button
+            label={t('paywall.subscribe')}
+            loading={purchase.isPending}
+            disabled={isPending || !selectedPlan}
+            onPress={() => selectedPlan && purchase.run(selectedPlan.productId)}
+          />
+        </>
       )}
-      <Button
-        variant="secondary"
-        label={t('paywall.restore')}
-        loading={restoration.isPending}
-        disabled={isPending}
-        onPress={() => restoration.run()}
-      />
+      {!isShort && restoreButton}
     </>
   );
 
   return (
-    <PaywallLayout footer={footer}>
+    <PaywallLayout trailing={isShort && restoreButton} footer={footer}>
       {query.status === 'loading' && <LoadingState />}
       {query.status === 'error' && (
         <Notice
