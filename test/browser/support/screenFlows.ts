@@ -5,6 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getButton, openApp, playToEnd, runDevAction } from './app';
 import { expireSubscription, setStoreOutcome, subscribeToPro } from './billing';
+import { crashTodayScreen, failDatabaseQueries } from './failures';
 import { expireToast, openPath, waitForScreen } from './navigation';
 import { waitForPendingWrites } from './pendingWrites';
 import { acknowledgeDisclaimer, chooseBackup, restoreBackup } from './settings';
@@ -173,6 +174,24 @@ const FLOWS: Record<string, (page: Page, visitScreen: VisitScreen) => Promise<vo
     await closeSheet(page);
     await getButton(page, 'Delete all data').click();
     await visitScreen('Type DELETE to confirm');
+  },
+
+  async 'locked and error screens'(page, visitScreen) {
+    await openApp(page, '/routines/new');
+    await getButton(page, 'Close').click();
+    await visitScreen('Subscribe to build');
+    await subscribeToPro(page);
+    await setStoreOutcome(page, 'Offline');
+    await page.clock.fastForward(8 * millisecondsInDay);
+    await visitScreen('Connect to the internet', '/paywall');
+    await openApp(page, process.env.RELEASE_URL);
+    await crashTodayScreen(page);
+    await visitScreen('Something went wrong');
+    await getButton(page, 'Retry').click();
+    await waitForScreen(page, 'Day 1 of 14');
+    await visitScreen('not available in this build', '/paywall');
+    await failDatabaseQueries(page);
+    await visitScreen('This could not be loaded', '/diary');
   },
 };
 
