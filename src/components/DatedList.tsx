@@ -68,6 +68,7 @@ export function DatedList<Item extends DatedItem>({
       // A component, because FlatList overwrites the `style` of an element.
       ListEmptyComponent={status === 'ready' ? () => emptyState : null}
       ListFooterComponent={<ListStatus {...query} />}
+      ListFooterComponentStyle={status !== 'ready' && styles.status}
     />
   );
 }
@@ -87,5 +88,6 @@ function ListStatus({ status, hasMore, retry }: DatedListProps<DatedItem>['query
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  status: { flexGrow: 1 },
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 }));

@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   texts: { flex: 1, gap: spacing.xxs },
   corner: {
     position: 'absolute',
-    top: -spacing.sm,
+    bottom: -spacing.xs,
     end: -spacing.sm,
     padding: spacing.xxs,
     borderRadius: radii.pill,

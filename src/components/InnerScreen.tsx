@@ -64,13 +64,17 @@ export function InnerScreen({
       </PinnedView>
       {header ? <PinnedView style={[styles.column, styles.header]}>{header}</PinnedView> : null}
       <ScreenBody {...bodyProps} />
-      {footer ? <PinnedView style={[styles.column, styles.footer]}>{footer}</PinnedView> : null}
+      {footer ? (
+        <View style={styles.footerEdge}>
+          <PinnedView style={[styles.column, styles.footer]}>{footer}</PinnedView>
+        </View>
+      ) : null}
     </Screen>
   );
 }
 
 const useStyles = createStyles((theme) => {
-  const { sizes, spacing } = theme;
+  const { colors, sizes, spacing } = theme;
   return {
     column: getColumnStyle(theme),
     bar: {
@@ -88,6 +92,7 @@ const useStyles = createStyles((theme) => {
     },
     title: { flex: 1 },
     header: { gap: spacing.xs, paddingTop: spacing.xs },
+    footerEdge: { borderTopWidth: sizes.hairline, borderTopColor: colors.card },
     footer: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
   };
 });

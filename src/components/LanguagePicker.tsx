@@ -34,6 +34,7 @@ export function LanguagePicker({ label, value, deviceLanguage, onChange }: Langu
         <Row
           key={language}
           role="radio"
+          compact
           title={LANGUAGE_NAMES[language]}
           titleLanguage={language}
           accessibilityLanguage={language}

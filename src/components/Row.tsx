@@ -33,6 +33,8 @@ export interface RowProps extends Omit<ViewProps, 'children'> {
   trailing?: ReactNode;
   chevron?: boolean;
   variant?: 'plain' | 'card';
+  /** A lower row, for a long list of one-line titles. */
+  compact?: boolean;
   destructive?: boolean;
   /** Roles checkbox and radio draw their mark from `selected`. */
   role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
@@ -50,6 +52,7 @@ export function Row({
   trailing,
   chevron = false,
   variant = 'plain',
+  compact = false,
   destructive = false,
   role = 'button',
   selected = false,
@@ -60,12 +63,12 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const fillStyle = { backgroundColor: useFillColor() };
-  const minTitleWidth = useMinTitleWidth(title);
+  const minTitleWidth = useMinTitleWidth(title, subtitle);
   const isVeryNarrow = useIsVeryNarrow();
   const parentSurface = useSurface();
   const isCard = variant === 'card';
   const restingSurface = isCard ? 'card' : parentSurface;
-  const bodyStyle = [styles.body, isCard && styles.cardBody];
+  const bodyStyle = [styles.body, isCard && styles.cardBody, compact && styles.compactBody];
 
   const decoration = icon ? (
     <IconTile icon={icon} variant={destructive ? 'dangerTint' : 'secondary'} />
@@ -131,11 +134,15 @@ export function Row({
   );
 }
 
-function useMinTitleWidth(title: string): number {
+function useMinTitleWidth(title: string, subtitle = ''): number {
+  const { sizes } = useTheme();
   const fontScale = useFontScale();
+  const estimateWidth = (letterCount: number) =>
+    estimateWordWidth(letterCount, 'bodyStrong', fontScale);
+  const unwrappedWidth = estimateWidth(Math.max(title.length, subtitle.length));
   return Math.max(
-    useTheme().sizes.minLabelWidth * fontScale,
-    estimateWordWidth(getLongestWordLength(title), 'bodyStrong', fontScale),
+    Math.min(unwrappedWidth, sizes.minLabelWidth * fontScale),
+    estimateWidth(getLongestWordLength(title)),
   );
 }
 
@@ -168,6 +175,7 @@ const useStyles = createStyles((theme) => {
       borderRadius: radii.xl,
       outlineOffset: sizes.border,
     },
+    compactBody: { minHeight: sizes.control },
     dimmed: { opacity: opacity.pressedContent },
     // A trailing element that would squeeze the titles moves below them.
     details: {

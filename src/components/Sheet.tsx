@@ -56,7 +56,8 @@ function SheetPanel({ title, onClose, children, footer, testID }: Omit<SheetProp
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
   const safePadding = {
     paddingTop: insets.top + spacing.xl,
-    paddingBottom: Math.max(insets.bottom, spacing.xl),
+    // A larger gap would show the bottom of the screen's footer button below the panel.
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
 
   // A modal is presented outside the root view, so it sets its own direction.

@@ -17,6 +17,8 @@ const POSTER_LAYOUTS: readonly HeroLayout[] = [
 
 /** Keeps room for the lines below a short title. */
 const MIN_LETTER_COUNT = 8;
+/** A longer title would take three lines in the largest layout. */
+const MAX_LARGE_TITLE_LENGTH = 18;
 /** The screen's gutters, the card's padding and the gap beside the poster. */
 const HORIZONTAL_SPACING = 4 * SPACING.lg + SPACING.md;
 
@@ -28,7 +30,9 @@ export function selectHeroLayout(
 ): HeroLayout {
   const letterCount = Math.max(MIN_LETTER_COUNT, getLongestWordLength(title));
   const availableWidth = Math.min(windowWidth, SIZES.column) - HORIZONTAL_SPACING;
-  const layout = POSTER_LAYOUTS.find(
+  const candidates =
+    title.length > MAX_LARGE_TITLE_LENGTH ? POSTER_LAYOUTS.slice(1) : POSTER_LAYOUTS;
+  const layout = candidates.find(
     ({ titleVariant, posterSize }) =>
       estimateWordWidth(letterCount, titleVariant, fontScale) + posterSize <= availableWidth,
   );

@@ -1,5 +1,4 @@
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/i18n';
 import { openSession } from '@/state/navigation';
@@ -27,19 +26,23 @@ export function DayAction({ program, dayIndex }: ProgramDayProps) {
       return <Button icon="replay" label={label} onPress={startDay} />;
     }
     case 'tomorrow':
-      return <Notice icon="schedule" message={t('programsTab.opensTomorrow')} />;
+      return <Explanation text={t('programsTab.opensTomorrow')} />;
     case 'later':
-      return (
-        <Notice icon="visibility" message={t('programsTab.previewOnly', { day: dayIndex - 1 })} />
-      );
+      return <Explanation text={t('programsTab.previewOnly', { day: dayIndex - 1 })} />;
     case 'notEnrolled':
       return (
         <>
-          <Text variant="bodySmall" tone="quiet" align="center">
-            {t('programsTab.notActive')}
-          </Text>
+          <Explanation text={t('programsTab.notActive')} />
           <ActivateButton program={program} />
         </>
       );
   }
+}
+
+function Explanation({ text }: { text: string }) {
+  return (
+    <Text variant="bodySmall" tone="quiet" align="center">
+      {text}
+    </Text>
+  );
 }
