@@ -5,12 +5,10 @@ import { ExercisePoster } from '@/components/ExercisePoster';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
 import { SectionTitle } from '@/components/SectionTitle';
-import { decideAccess } from '@/domain/access';
 import type { Routine } from '@/domain/routine';
 import { useTranslation } from '@/i18n';
-import { useProStatus } from '@/state/entitlement';
-import { requestAccess } from '@/state/navigation';
 import { usePlan } from '@/state/plans';
+import { requestRoutineAccess, useRoutineAccess } from '@/state/routineAccess';
 import { getPlanSummary } from '@/state/session/labels';
 import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
@@ -19,7 +17,7 @@ import { useTheme } from '@/theme';
 import { LockableRow } from './LockableRow';
 
 async function openBuilder(): Promise<void> {
-  if (await requestAccess({ kind: 'routine' })) router.navigate('/routines/new');
+  if (await requestRoutineAccess()) router.navigate('/routines/new');
 }
 
 const selectRoutines = (db: Db) => db.routines.selectAll();
@@ -28,7 +26,7 @@ export function MyRoutines() {
   const { t } = useTranslation();
   const { sizes } = useTheme();
   const routines = useStoredQuery(selectRoutines);
-  const isLocked = decideAccess({ kind: 'routine' }, useProStatus()) === 'needsPro';
+  const isLocked = useRoutineAccess() === 'needsPro';
   return (
     <>
       <SectionTitle title={t('programsTab.myRoutines')} />

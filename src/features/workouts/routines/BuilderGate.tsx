@@ -4,8 +4,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { InnerScreen } from '@/components/InnerScreen';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
+import { requestRoutineAccess } from '@/state/routineAccess';
 
-import { requestRoutineAccess, useRoutineLock } from './routineAccess';
+import { useRoutineLock } from './useRoutineLock';
 
 /**
  * Checks access however the builder was reached. Once shown, `children` stay mounted, so that a

@@ -7,12 +7,12 @@ import { TextField } from '@/components/TextField';
 import { ROUTINE_LIMITS, type Routine } from '@/domain/routine';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/state/navigation';
+import { requestRoutineAccess } from '@/state/routineAccess';
 import { saveRoutine } from '@/state/routines';
 import { useDiscardGuard } from '@/state/useDiscardGuard';
 
 import { BuilderGate } from './BuilderGate';
 import { DeleteRoutineButton } from './DeleteRoutineButton';
-import { requestRoutineAccess } from './routineAccess';
 import { RoutineLoader } from './RoutineLoader';
 import { createDraft, EMPTY_DRAFT, type Workout } from '../editor/draft';
 import { routineDraftSchema } from '../editor/draftSchema';

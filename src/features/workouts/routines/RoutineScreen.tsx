@@ -11,11 +11,12 @@ import type { Routine } from '@/domain/routine';
 import { useTranslation } from '@/i18n';
 import { goBack, openSession } from '@/state/navigation';
 import { usePlan } from '@/state/plans';
+import { requestRoutineAccess } from '@/state/routineAccess';
 import { getPlanSummary } from '@/state/session/labels';
 
 import { DeleteRoutineButton } from './DeleteRoutineButton';
-import { requestRoutineAccess, useRoutineLock } from './routineAccess';
 import { RoutineLoader } from './RoutineLoader';
+import { useRoutineLock } from './useRoutineLock';
 
 export function RoutineScreen() {
   return <RoutineLoader component={RoutineDetails} />;
