@@ -109,6 +109,21 @@ test('rows are reordered and removed by gesture, keyboard and button', async ({ 
   await expect(getSecondsInput(page, tuck)).toHaveValue('77');
 });
 
+test('Undo restores a row that was swiped away, with its index and seconds', async ({ page }) => {
+  const titles = page.getByTestId('editor-item-title');
+  await openQuickWorkout(page, ['Chin tuck', 'Head turn']);
+  await getSecondsInput(page, 'Chin tuck').fill('77');
+  await startDrag(titles.first(), { x: -170, y: 0 });
+  await page.mouse.up();
+  await expect(page.getByRole('alert')).toHaveText('Removed: Chin tuck');
+
+  await getButton(page, 'Undo').click();
+
+  await expect(titles).toHaveText(['Chin tuck', 'Head turn']);
+  await expect(titles.first()).toBeInViewport({ ratio: 1 });
+  await expect(getSecondsInput(page, 'Chin tuck')).toHaveValue('77');
+});
+
 test('seconds outside 10 to 180 get a message beside the field, and are kept', async ({ page }) => {
   await openQuickWorkout(page, ['Head turn', 'Chin tuck']);
   const input = getSecondsInput(page, 'Chin tuck');

@@ -1,17 +1,14 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { Button, type ButtonAction } from '@/components/Button';
+import type { ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { InnerScreen, type InnerScreenProps } from '@/components/InnerScreen';
 import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { EXERCISES } from '@/content/exercises';
 import type { Category } from '@/domain/exercise';
 import { useTranslation } from '@/i18n';
-import { createStyles } from '@/theme';
 
 import { CategoryChips } from './CategoryChips';
 import { ExerciseRow } from './ExerciseRow';
@@ -24,14 +21,11 @@ const LIST_WINDOW_SIZE = 5;
 
 interface ExercisePickerProps extends Pick<
   InnerScreenProps,
-  'title' | 'onBack' | 'backKind' | 'role'
+  'title' | 'onBack' | 'backKind' | 'role' | 'footer'
 > {
   autoFocusSearch?: boolean;
   selectedIds: readonly string[];
-  /** Shown once an exercise is selected. */
-  action: ButtonAction;
   onToggle: (exerciseId: string) => void;
-  onClear: () => void;
   onOpenDetails: (exerciseId: string) => void;
 }
 
@@ -39,13 +33,10 @@ interface ExercisePickerProps extends Pick<
 export function ExercisePicker({
   autoFocusSearch,
   selectedIds,
-  action,
   onToggle,
-  onClear,
   onOpenDetails,
   ...screenProps
 }: ExercisePickerProps) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const listRef = useRef<FlatList>(null);
   const [query, setQuery] = useState('');
@@ -79,18 +70,6 @@ export function ExercisePicker({
           />
           <CategoryChips value={category} onChange={setCategory} />
         </>
-      }
-      footer={
-        selectedIds.length > 0 ? (
-          <View style={styles.actions}>
-            <IconButton icon="close" label={t('catalog.clearSelection')} onPress={onClear} />
-            <Button {...action} style={styles.mainAction} />
-          </View>
-        ) : (
-          <Text variant="bodySmall" tone="quiet" align="center">
-            {t('catalog.hint')}
-          </Text>
-        )
       }
       renderList={(listProps) => (
         <FlatList
@@ -127,8 +106,3 @@ function NoResults({ action }: { action: ButtonAction }) {
     />
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  mainAction: { flex: 1, paddingHorizontal: spacing.xs },
-}));

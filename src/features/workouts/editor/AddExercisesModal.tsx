@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { getDirectionProps } from '@/components/directionProps';
 import { ScreenModal } from '@/components/ScreenModal';
 import { Sheet } from '@/components/Sheet';
@@ -11,6 +12,10 @@ import { useReducedMotion } from '@/theme';
 
 import { ExerciseDetails } from '../catalog/ExerciseDetails';
 import { ExercisePicker } from '../catalog/ExercisePicker';
+import { SelectionFooter } from '../catalog/SelectionFooter';
+
+/** On iOS, dismissing a modal that still presents a sheet dismisses only the sheet. */
+const SHEET_DISMISSAL_DELAY_MS = 100;
 
 interface AddExercisesModalProps {
   visible: boolean;
@@ -19,39 +24,12 @@ interface AddExercisesModalProps {
   onClose: () => void;
 }
 
-export function AddExercisesModal({ visible, ...contentProps }: AddExercisesModalProps) {
+export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModalProps) {
   const { t, isRtl } = useTranslation();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [previewId, setPreviewId] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const previewExercise = previewId === null ? null : getExercise(previewId);
-  return (
-    <ScreenModal
-      visible={visible}
-      animationType={useReducedMotion() ? 'none' : 'slide'}
-      aria-label={t('builder.addExercises')}
-      onRequestClose={contentProps.onClose}
-      // A browser leaves a modal exposed to screen readers while another covers it.
-      {...getWebProps({ 'aria-hidden': previewExercise !== null })}
-    >
-      <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.content)}>
-        <ModalContent {...contentProps} onOpenDetails={setPreviewId} />
-        {previewExercise && (
-          <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
-            <ExerciseDetails exercise={previewExercise} />
-          </Sheet>
-        )}
-      </View>
-    </ScreenModal>
-  );
-}
-
-interface ModalContentProps extends Omit<AddExercisesModalProps, 'visible'> {
-  onOpenDetails: (exerciseId: string) => void;
-}
-
-/** Mounted only while the modal is open, so that each visit starts with nothing selected. */
-function ModalContent({ onAdd, onClose, onOpenDetails }: ModalContentProps) {
-  const { t } = useTranslation();
-  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
 
   const toggleExercise = useCallback((exerciseId: string) => {
     setSelectedIds((ids) =>
@@ -61,26 +39,67 @@ function ModalContent({ onAdd, onClose, onOpenDetails }: ModalContentProps) {
 
   function addSelection() {
     onAdd(selectedIds);
-    // Removes the button, which a double tap could press again while the modal slides out.
     setSelectedIds([]);
     onClose();
   }
 
+  function requestClose() {
+    if (selectedIds.length > 0) setIsConfirming(true);
+    else onClose();
+  }
+
+  function discardSelection() {
+    setIsConfirming(false);
+    setSelectedIds([]);
+    setTimeout(onClose, SHEET_DISMISSAL_DELAY_MS);
+  }
+
   return (
-    <ExercisePicker
-      title={t('builder.addExercises')}
-      backKind="close"
-      role="none"
-      selectedIds={selectedIds}
-      action={{
-        label: t('builder.addSelected', { count: selectedIds.length }),
-        onPress: addSelection,
-      }}
-      onBack={onClose}
-      onToggle={toggleExercise}
-      onClear={() => setSelectedIds([])}
-      onOpenDetails={onOpenDetails}
-    />
+    <ScreenModal
+      visible={visible}
+      animationType={useReducedMotion() ? 'none' : 'slide'}
+      aria-label={t('builder.addExercises')}
+      onRequestClose={requestClose}
+      // A browser leaves a modal exposed to screen readers while another covers it.
+      {...getWebProps({ 'aria-hidden': previewExercise !== null || isConfirming })}
+    >
+      <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.content)}>
+        <ExercisePicker
+          title={t('builder.addExercises')}
+          backKind="close"
+          role="none"
+          selectedIds={selectedIds}
+          footer={
+            <SelectionFooter
+              selection={selectedIds}
+              action={{
+                label: t('builder.addSelected', { count: selectedIds.length }),
+                onPress: addSelection,
+              }}
+              onChange={setSelectedIds}
+            />
+          }
+          onBack={requestClose}
+          onToggle={toggleExercise}
+          onOpenDetails={setPreviewId}
+        />
+        {previewExercise && (
+          <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
+            <ExerciseDetails exercise={previewExercise} />
+          </Sheet>
+        )}
+        <ConfirmSheet
+          visible={isConfirming}
+          destructive
+          title={t('builder.discardSelectionTitle')}
+          message={t('builder.discardSelectionBody')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('builder.keepSelecting')}
+          onConfirm={discardSelection}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </View>
+    </ScreenModal>
   );
 }
 

@@ -5,14 +5,17 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button, type ButtonAction } from '@/components/Button';
 import { InnerScreen, type InnerScreenProps } from '@/components/InnerScreen';
+import { getExercise } from '@/content/exercises';
+import { useTranslation } from '@/i18n';
 import { useAsyncAction } from '@/state/useAsyncAction';
 
 import type { Workout, WorkoutDraft } from './draft';
 import { ItemsSection } from './ItemsSection';
 import { RestSection } from './RestSection';
-import { useItemList } from './useItemList';
+import { useItemList, type ItemList } from './useItemList';
 import type { WorkoutForm } from './useWorkoutForm';
 import { WorkoutTotal } from './WorkoutTotal';
+import { UndoBar } from '../UndoBar';
 
 interface WorkoutEditorProps extends Pick<
   InnerScreenProps,
@@ -53,8 +56,15 @@ export function WorkoutEditor({
         scrollRef={scrollRef}
         footer={
           <>
+            <RemovalUndoBar list={list} />
             {hasItems && <WorkoutTotal control={form.control} />}
-            <Button {...submitButton} loading={submission.isPending} onPress={submission.run} />
+            <Button
+              {...submitButton}
+              // The main action of an empty list is to add exercises.
+              variant={hasItems ? 'primary' : 'secondary'}
+              loading={submission.isPending}
+              onPress={submission.run}
+            />
           </>
         }
       >
@@ -63,5 +73,19 @@ export function WorkoutEditor({
         {hasItems && <RestSection control={form.control} />}
       </InnerScreen>
     </GestureHandlerRootView>
+  );
+}
+
+/** Offers to undo the latest removal, and then each earlier one. */
+function RemovalUndoBar({ list: { lastRemoval, actions } }: { list: ItemList }) {
+  const { t } = useTranslation();
+  if (!lastRemoval) return null;
+  const title = t(getExercise(lastRemoval.item.exerciseId).titleKey);
+  return (
+    <UndoBar
+      message={t('builder.removed', { title })}
+      onUndo={() => actions.undoRemoval(lastRemoval)}
+      onDismiss={actions.clearRemovals}
+    />
   );
 }

@@ -38,12 +38,16 @@ export function createDraft({ name, items }: Workout): WorkoutDraft {
   };
 }
 
+/** Puts `item` at `index`, or last if `index` is past the end. Its key never occurs twice. */
+export function insertDraftItem(items: DraftItem[], item: DraftItem, index: number): DraftItem[] {
+  const otherItems = items.filter(({ key }) => key !== item.key);
+  return [...otherItems.slice(0, index), item, ...otherItems.slice(index)];
+}
+
 /** A negative `offset` moves the item up. It stops at either end of `items`. */
 export function moveDraftItem(items: DraftItem[], key: string, offset: number): DraftItem[] {
   const fromIndex = items.findIndex((item) => item.key === key);
   const movedItem = items[fromIndex];
   if (!movedItem) return items;
-  const reorderedItems = items.filter((item) => item !== movedItem);
-  reorderedItems.splice(Math.max(0, fromIndex + offset), 0, movedItem);
-  return reorderedItems;
+  return insertDraftItem(items, movedItem, Math.max(0, fromIndex + offset));
 }

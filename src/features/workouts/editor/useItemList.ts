@@ -1,12 +1,17 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
-import { createDraftItem, moveDraftItem, type DraftItem } from './draft';
+import { createDraftItem, insertDraftItem, moveDraftItem, type DraftItem } from './draft';
 import type { WorkoutForm } from './useWorkoutForm';
 
 export type ItemList = ReturnType<typeof useItemList>;
 export type ItemActions = ItemList['actions'];
+
+interface Removal {
+  item: DraftItem;
+  index: number;
+}
 
 /**
  * The list is one form field, addressed by item key. With `useFieldArray`, rows would register
@@ -16,6 +21,7 @@ export function useItemList({ control, getValues, getFieldState, trigger }: Work
   const { field, formState } = useController({ control, name: 'items' });
   const { value: items, onChange } = field;
   const inputsByKey = useRef(new Map<string, TextInput>());
+  const [removals, setRemovals] = useState<Removal[]>([]);
 
   const actions = useMemo(() => {
     const validateItems = () => void trigger('items');
@@ -34,7 +40,18 @@ export function useItemList({ control, getValues, getFieldState, trigger }: Work
         updateItems((current) => moveDraftItem(current, key, offset));
       },
       removeItem(key: string) {
+        const index = getValues('items').findIndex((item) => item.key === key);
+        const removedItem = getValues('items')[index];
+        if (!removedItem) return;
         updateItems((current) => current.filter((item) => item.key !== key));
+        setRemovals((current) => [...current, { item: removedItem, index }]);
+      },
+      undoRemoval({ item, index }: Removal) {
+        updateItems((current) => insertDraftItem(current, item, index));
+        setRemovals((current) => current.filter((removal) => removal.item.key !== item.key));
+      },
+      clearRemovals() {
+        setRemovals([]);
       },
       setSeconds(key: string, seconds: string) {
         updateItems((current) =>
@@ -51,5 +68,5 @@ export function useItemList({ control, getValues, getFieldState, trigger }: Work
     };
   }, [onChange, getValues, getFieldState, trigger]);
 
-  return { items, errors: formState.errors.items, actions };
+  return { items, errors: formState.errors.items, lastRemoval: removals.at(-1), actions };
 }
