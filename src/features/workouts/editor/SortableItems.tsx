@@ -8,6 +8,7 @@ import { createStyles, useTheme } from '@/theme';
 
 import { ItemOptionsSheet } from './ItemOptionsSheet';
 import { ItemRow } from './ItemRow';
+import { useBatchedItems } from './useBatchedItems';
 import type { ItemList } from './useItemList';
 
 export interface SortableItemsProps {
@@ -22,11 +23,12 @@ export function SortableItems({ list, scrollRef }: SortableItemsProps) {
   const hapticsOn = useSettings((settings) => settings.hapticsOn);
   const [optionsItemKey, setOptionsItemKey] = useState<string | null>(null);
   const { items, errors, actions } = list;
+  const mountedItems = useBatchedItems(items);
 
   return (
     <View style={styles.list}>
       <Sortable.Grid
-        data={items}
+        data={mountedItems}
         customHandle
         dragActivationDelay={0}
         enableActiveItemSnap={false}

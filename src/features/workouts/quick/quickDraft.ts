@@ -23,8 +23,9 @@ useSessionStore.subscribe(({ session }, previous) => {
   if (isJustSaved && session.header.source === 'quick') clearQuickDraft();
 });
 
+/** Sorted, so that reordering the workout does not re-render the catalog behind it. */
 export function useQuickExerciseIds(): readonly string[] {
-  return useQuickDraft(useShallow(({ items }) => items.map(({ exerciseId }) => exerciseId)));
+  return useQuickDraft(useShallow(({ items }) => items.map(({ exerciseId }) => exerciseId).sort()));
 }
 
 export function toggleQuickExercise(exerciseId: string): void {
@@ -35,6 +36,6 @@ export function toggleQuickExercise(exerciseId: string): void {
   });
 }
 
-export function clearQuickDraft(): void {
+function clearQuickDraft(): void {
   useQuickDraft.setState(EMPTY_DRAFT);
 }
