@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import type { ExerciseId } from '@/content/exercises';
 import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles, useIsVeryNarrow, useTheme } from '@/theme';
 
 import { getDurationLabel } from './exerciseText';
 
@@ -29,14 +29,15 @@ export const ExerciseRow = memo(function ExerciseRow({
   const styles = useStyles();
   const { sizes } = useTheme();
   const { t, format } = useTranslation();
+  const isStacked = useIsVeryNarrow();
   const title = t(exercise.titleKey);
 
   return (
-    <View style={[styles.row, selected && styles.selected]}>
+    <View style={[styles.row, !isStacked && styles.inline, selected && styles.selected]}>
       <Touchable
         aria-label={t('catalog.openDetails', { title })}
         onPress={() => onOpenDetails(exercise.id)}
-        style={styles.poster}
+        style={[styles.poster, isStacked && styles.stackedPoster]}
         pressedStyle={styles.pressedPoster}
       >
         <ExercisePoster exerciseId={exercise.id} />
@@ -50,7 +51,7 @@ export const ExerciseRow = memo(function ExerciseRow({
         subtitle={format.labels(getDurationLabel(exercise, t), t(`common.level${exercise.level}`))}
         selected={selected}
         onPress={() => onToggle(exercise.id)}
-        style={styles.checkbox}
+        style={[styles.checkbox, !isStacked && styles.inlineCheckbox]}
       />
     </View>
   );
@@ -58,17 +59,16 @@ export const ExerciseRow = memo(function ExerciseRow({
 
 const useStyles = createStyles(({ colors, opacity, radii, sizes, spacing }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
     marginHorizontal: -spacing.sm,
     marginVertical: sizes.hairline,
-    paddingStart: spacing.sm,
     borderRadius: radii.lg,
   },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   selected: { backgroundColor: colors.tint },
-  poster: { marginVertical: spacing.sm, borderRadius: radii.md },
+  poster: { marginStart: spacing.sm, marginVertical: spacing.sm, borderRadius: radii.md },
+  stackedPoster: { alignSelf: 'flex-start', marginBottom: spacing.none },
   pressedPoster: { opacity: opacity.pressedContent },
   playBadge: { position: 'absolute', bottom: -spacing.xxs, end: -spacing.xxs },
-  checkbox: { flex: 1, marginHorizontal: spacing.none },
+  checkbox: { marginHorizontal: spacing.none },
+  inlineCheckbox: { flex: 1 },
 }));

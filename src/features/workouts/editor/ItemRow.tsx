@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
+import { FittedText } from '@/components/FittedText';
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
 import { getExercise } from '@/content/exercises';
 import { MAX_SIDE_SECONDS, MIN_SIDE_SECONDS } from '@/domain/plan';
 import { useTranslation } from '@/i18n';
@@ -48,9 +48,9 @@ export const ItemRow = memo(function ItemRow({
         {!isNarrow && <ExercisePoster exerciseId={exerciseId} style={styles.poster} />}
         <View style={styles.details}>
           <View style={styles.titleLine}>
-            <Text variant="bodyStrong" testID="editor-item-title" style={styles.title}>
+            <FittedText variant="bodyStrong" testID="editor-item-title" style={styles.title}>
               {title}
-            </Text>
+            </FittedText>
             <IconButton
               icon="more-horiz"
               variant="plain"
@@ -86,11 +86,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     alignItems: 'center',
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
     backgroundColor: colors.screen,
   },
   poster: { marginTop: spacing.md, marginEnd: spacing.md },
   details: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -31,10 +31,12 @@ export function ItemsSection({ list, scrollRef }: SortableItemsProps) {
 
   return (
     <>
-      <SectionTitle
-        title={t('catalog.title')}
-        trailing={itemCount > 0 && <Badge label={format.number(itemCount)} />}
-      />
+      {itemCount > 0 && (
+        <SectionTitle
+          title={t('catalog.title')}
+          trailing={<Badge label={format.number(itemCount)} />}
+        />
+      )}
       <FieldError message={getCountError(list, t)} />
       {itemCount > 0 ? (
         <>
