@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./tools/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-// expo-sqlite runs as WebAssembly in a browser.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,9 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../tools/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
+const config = createMetroConfig(__dirname);
 // The app's source and expo-sqlite's worker are outside this project root.
 config.watchFolders = [path.resolve(__dirname, '..')];
 
