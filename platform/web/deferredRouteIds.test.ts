@@ -6,9 +6,8 @@ import { DEFERRED_ROUTE_IDS } from './deferredRouteIds';
 const STARTUP_ROUTE_IDS = [
   './_layout.tsx',
   './onboarding.tsx',
-  './(main)/_layout.tsx',
-  './(main)/(tabs)/_layout.tsx',
-  './(main)/(tabs)/index.tsx',
+  './(tabs)/_layout.tsx',
+  './(tabs)/index.tsx',
 ];
 
 it('lists every route file that is not loaded at start-up', () => {

@@ -1,30 +1,9 @@
-/** Metro cannot list a directory without bundling it. A test compares this list with app/. */
-export const DEFERRED_ROUTE_IDS: readonly string[] = [
-  './(main)/(tabs)/programs.tsx',
-  './(main)/(tabs)/progress.tsx',
-  './(main)/diary/[entryId].tsx',
-  './(main)/diary/index.tsx',
-  './(main)/diary/new.tsx',
-  './(main)/exercises/[exerciseId].tsx',
-  './(main)/exercises/index.tsx',
-  './(main)/feedback/[logId].tsx',
-  './(main)/history/[logId].tsx',
-  './(main)/log-pain.tsx',
-  './(main)/paywall.tsx',
-  './(main)/player.tsx',
-  './(main)/program-complete.tsx',
-  './(main)/programs/[programId]/[dayIndex].tsx',
-  './(main)/programs/[programId]/index.tsx',
-  './(main)/quick.tsx',
-  './(main)/routines/[routineId]/edit.tsx',
-  './(main)/routines/[routineId]/index.tsx',
-  './(main)/routines/new.tsx',
-  './(main)/settings/about.tsx',
-  './(main)/settings/disclaimer.tsx',
-  './(main)/settings/index.tsx',
-  './(main)/settings/language.tsx',
-  './(main)/settings/privacy.tsx',
-  './(main)/settings/voice-language.tsx',
-  './(main)/start.tsx',
-  './+not-found.tsx',
-];
+import { INNER_ROUTE_NAMES } from '@/features/shell/routeNames';
+
+/** Metro cannot list a directory without bundling it. */
+export const DEFERRED_ROUTE_IDS = [
+  '(tabs)/programs',
+  '(tabs)/progress',
+  ...INNER_ROUTE_NAMES,
+  '+not-found',
+].map((name) => `./${name}.tsx`);

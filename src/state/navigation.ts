@@ -24,7 +24,8 @@ const RESULT_HANDLERS: Readonly<Record<StartResult, () => void>> = {
   // PlayerOpener opens the Player whenever a session starts.
   started: () => undefined,
   alreadyRunning: () => usePlayerRequestCount.setState((count) => count + 1),
-  needsDisclaimer: () => router.replace('/onboarding'),
+  // RootStack shows onboarding until the disclaimer is accepted.
+  needsDisclaimer: () => undefined,
   needsProgram: () => router.navigate('/programs'),
   needsPro: () => router.navigate('/paywall'),
   needsConnection: () => showToast('info', 'common.connectToVerify'),

@@ -1,4 +1,0 @@
-export { MainLayout as default } from '@/features/shell/MainLayout';
-
-// A screen opened by a link has the tabs behind it.
-export const unstable_settings = { anchor: '(tabs)' };
