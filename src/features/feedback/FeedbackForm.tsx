@@ -25,12 +25,18 @@ function getAdaptationKey({ intensityPercent }: Enrollment, rating: Rating): Mes
   return change > 0 ? 'feedback.longer' : 'feedback.shorter';
 }
 
-export function FeedbackForm({ log }: { log: SessionLog }) {
+interface FeedbackFormProps {
+  log: SessionLog;
+  /** A session takes one answer, so a form that opens answered leaves at once. */
+  isAnswered: boolean;
+}
+
+export function FeedbackForm({ log, isAnswered }: FeedbackFormProps) {
   const { t } = useTranslation();
   const { enrollments, recentRatings } = useUserData();
   const [rating, setRating] = useState<Rating | null>(null);
   const [comfort, setComfort] = useState<number | null>(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(isAnswered);
   const submission = useAsyncAction(async () => {
     await submitFeedback(log.id, { rating, comfort });
     setIsSubmitted(true);
@@ -54,7 +60,7 @@ export function FeedbackForm({ log }: { log: SessionLog }) {
   return (
     <InnerScreen footer={<Button label={t('common.done')} onPress={() => submission.run()} />}>
       <SessionResult log={log} enrollment={enrollment} />
-      <RatingPicker value={log.feedback ?? rating} onChange={setRating} />
+      <RatingPicker value={rating} onChange={setRating} />
       {enrollment?.status === 'active' && unsavedRating && (
         <Text variant="bodySmall" tone="quiet">
           {t(getAdaptationKey(enrollment, unsavedRating))}

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
 import { StatTile } from '@/components/StatTile';
 import { getProgram } from '@/content/programs';
+import { countDoneSteps } from '@/domain/doneSteps';
 import { countDaysDone, type Enrollment } from '@/domain/enrollment';
 import type { SessionLog } from '@/domain/sessionLog';
 import { useTranslation, type Translator } from '@/i18n';
@@ -42,7 +43,7 @@ export function SessionResult({ log, enrollment }: SessionResultProps) {
   const { current: streak } = useStreaks();
   const isShort = useIsShort();
   const { title, detail } = getHeroTexts({ log, enrollment }, translator);
-  const doneCount = log.steps.filter(({ outcome }) => outcome === 'done').length;
+  const doneCount = countDoneSteps(log);
   return (
     <>
       <Card variant="hero" style={[styles.hero, !isShort && styles.tallHero]}>

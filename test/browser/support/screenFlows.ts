@@ -76,7 +76,10 @@ const FLOWS: Record<string, (page: Page, visitScreen: VisitScreen) => Promise<vo
           ? { ...enrollment, currentDay: 14, status: 'completed' }
           : enrollment,
       ),
-      sessionLogs: BACKUP.sessionLogs.map((log) => ({ ...log, feedback: 'hard' })),
+      sessionLogs: BACKUP.sessionLogs.map((log) => ({
+        ...log,
+        feedback: log.completed ? 'hard' : null,
+      })),
     });
     const partialLog = BACKUP.sessionLogs.find(({ completed }) => !completed);
     await visitScreen('Go gently', '/');
@@ -113,13 +116,18 @@ const FLOWS: Record<string, (page: Page, visitScreen: VisitScreen) => Promise<vo
     await visitScreen('Enter a whole number');
     await getButton(page, 'Options: Shoulder roll').click();
     await visitScreen('Move down');
-    await closeSheet(page);
+    await getButton(page, 'Remove').click();
+    await visitScreen('Removed:');
     await getButton(page, 'Add exercises').click();
     await visitScreen('tap a picture for details');
     await getButton(page, /^Details:/)
       .first()
       .click();
     await visitScreen('How to do it');
+    await closeSheet(page);
+    await selectExercises(page, ['Shoulder roll']);
+    await closeSheet(page);
+    await visitScreen('Discard your selection?');
   },
 
   async routines(page, visitScreen) {

@@ -11,7 +11,7 @@ import { useTranslation } from '@/i18n';
 import { getSessionTitle } from '@/state/session/labels';
 import { createStyles, useTheme } from '@/theme';
 
-import { getDurationLabel, getStartTimeLabel } from './sessionLabels';
+import { getTimeDoneLabel, getStartTimeLabel } from './sessionLabels';
 
 export const HistoryRow = memo(function HistoryRow({ item: log }: { item: SessionLog }) {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export const HistoryRow = memo(function HistoryRow({ item: log }: { item: Sessio
   const { t, format } = translator;
   const details = [
     getStartTimeLabel(log, translator),
-    getDurationLabel(log.secondsDone, translator),
+    getTimeDoneLabel(log.secondsDone, translator),
   ];
   if (!log.completed) details.push(t('progress.partial'));
   const [firstStep] = log.steps;

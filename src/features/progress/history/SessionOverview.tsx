@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { FittedText } from '@/components/FittedText';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
+import { countDoneSteps } from '@/domain/doneSteps';
 import type { SessionLog } from '@/domain/sessionLog';
 import { useTranslation } from '@/i18n';
 import { getSessionTitle } from '@/state/session/labels';
@@ -16,7 +17,7 @@ export function SessionOverview({ log }: { log: SessionLog }) {
   const styles = useStyles();
   const translator = useTranslation();
   const { t, format } = translator;
-  const doneCount = log.steps.filter(({ outcome }) => outcome === 'done').length;
+  const doneCount = countDoneSteps(log);
   return (
     <>
       <Card variant="hero" style={styles.hero}>

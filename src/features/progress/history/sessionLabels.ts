@@ -9,7 +9,7 @@ export function getStartTimeLabel(log: SessionLog, { format }: Translator): stri
 }
 
 /** For example "5 min", or "40 s" below one minute. */
-export function getDurationLabel(seconds: number, { t }: Translator): string {
+export function getTimeDoneLabel(seconds: number, { t }: Translator): string {
   return seconds < secondsInMinute
     ? t('common.seconds', { seconds })
     : t('common.minutes', { minutes: Math.round(seconds / secondsInMinute) });
