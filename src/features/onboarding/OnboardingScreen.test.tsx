@@ -67,3 +67,10 @@ test('without a reminders service, the step says so and turns nothing on', async
   await pressControl('button', 'Continue');
   expect(useSettings.getState().reminderOn).toBe(false);
 });
+
+test('a reminder with no weekday disables Continue', async () => {
+  await openReminderStep(createFakeReminders('undetermined'));
+  for (const weekday of screen.getAllByRole('checkbox')) fireEvent.press(weekday);
+  await act(() => advanceTime(0));
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});

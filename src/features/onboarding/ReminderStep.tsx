@@ -40,9 +40,12 @@ export function ReminderStep({ value, onChange, onBack }: ReminderStepProps) {
   const { availability } = useReminderStore();
   const firstWeekday = useTimeStore((time) => time.firstWeekday);
   const finish = useAsyncAction(finishOnboarding);
+  const needsWeekday =
+    value.reminderOn && availability !== 'denied' && value.reminderDays.length === 0;
   const footer = (
     <Button
       label={t('common.continue')}
+      disabled={needsWeekday}
       loading={finish.isPending}
       onPress={() => finish.run(value)}
     />

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import { startTodayWorkout } from '@/state/session/start';
+import { updateSettings, useSettings } from '@/state/settings';
 
 import { SettingsScreen } from './SettingsScreen';
 import { advanceTime } from '../../../test/appHarness';
@@ -71,4 +72,10 @@ test.each(['Export diary', 'Save a backup'])('a failure of "%s" is reported', as
     type: 'error',
     text1: expect.stringContaining('could not be created'),
   });
+});
+
+test('pacing can be switched off while the voice is off', async () => {
+  await act(() => updateSettings({ voiceOn: false, spokenPacingOn: true }));
+  await pressText('Spoken pacing');
+  expect(useSettings.getState().spokenPacingOn).toBe(false);
 });

@@ -15,7 +15,7 @@ import { SettingSwitch } from './SettingSwitch';
 
 export function VoiceSection() {
   const { t, format } = useTranslation();
-  const { voiceOn, voiceLanguage, voiceRatePercent } = useSettings();
+  const { voiceLanguage, voiceRatePercent } = useSettings();
   const sample = useSpeechSample();
 
   const changeRate = (percent: number) => {
@@ -37,7 +37,6 @@ export function VoiceSection() {
           icon="graphic-eq"
           title={t('settings.spokenPacing')}
           subtitle={t('settings.spokenPacingHint')}
-          disabled={!voiceOn}
         />
         <LanguageRow
           icon="translate"

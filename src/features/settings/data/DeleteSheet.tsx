@@ -13,7 +13,7 @@ import { useAsyncAction } from '@/state/useAsyncAction';
 
 import { getOverwriteErrorKey } from './errorMessages';
 
-async function deleteAndConfirm(): Promise<void> {
+async function deleteDataAndShowToast(): Promise<void> {
   await deleteAllData();
   showToast('success', 'data.deleted');
 }
@@ -22,12 +22,12 @@ export function DeleteSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
   const [errorKey, setErrorKey] = useState<MessageKey | null>(null);
-  const deletion = useAsyncAction(deleteAndConfirm, (error) =>
+  const deletion = useAsyncAction(deleteDataAndShowToast, (error) =>
     setErrorKey(getOverwriteErrorKey(error, 'data.deleteFailed')),
   );
   const word = t('data.deleteWord');
 
-  const closeUnlessPending = () => {
+  const handleCloseRequest = () => {
     if (!deletion.isPending) onClose();
   };
 
@@ -54,7 +54,7 @@ export function DeleteSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet visible title={t('data.deleteAll')} onClose={closeUnlessPending} footer={footer}>
+    <Sheet visible title={t('data.deleteAll')} onClose={handleCloseRequest} footer={footer}>
       <Text tone="quiet">{t('data.deleteBody')}</Text>
       <Notice variant="warning" message={t('data.deleteSubscription')} />
     </Sheet>

@@ -35,7 +35,7 @@ export function RestoreSheet({
   const date = format.date(toLocalDate(getZonedTime(backup.createdAt)), 'dayMonthYear');
 
   // A running restore cannot be cancelled, and its failure is shown in this sheet.
-  const closeUnlessPending = () => {
+  const handleCloseRequest = () => {
     if (!restoration.isPending) onClose();
   };
 
@@ -48,7 +48,7 @@ export function RestoreSheet({
       confirmLabel={t('data.restoreConfirm')}
       loading={restoration.isPending}
       onConfirm={() => restoration.run()}
-      onCancel={closeUnlessPending}
+      onCancel={handleCloseRequest}
     >
       {errorKey && <Notice variant="error" message={t(errorKey)} />}
       <View style={styles.comparison}>
