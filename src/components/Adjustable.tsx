@@ -37,7 +37,7 @@ export function Adjustable({
   const { language, isRtl } = useTranslation();
   const outlineColor = useToneColor('primary');
   const rightwardStep = isRtl ? -1 : 1;
-  const changeBy = (step: number) => onChange(Math.min(max, Math.max(0, value + step)));
+  const changeValue = (step: number) => onChange(Math.min(max, Math.max(0, value + step)));
 
   return (
     <View
@@ -48,7 +48,7 @@ export function Adjustable({
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
-        changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+        changeValue(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
       style={[{ outlineColor }, style]}
       {...getWebProps({
@@ -60,10 +60,10 @@ export function Adjustable({
         'aria-valuenow': value,
       })}
       {...getKeyboardProps({
-        ArrowRight: () => changeBy(rightwardStep),
-        ArrowLeft: () => changeBy(-rightwardStep),
-        ArrowUp: () => changeBy(1),
-        ArrowDown: () => changeBy(-1),
+        ArrowRight: () => changeValue(rightwardStep),
+        ArrowLeft: () => changeValue(-rightwardStep),
+        ArrowUp: () => changeValue(1),
+        ArrowDown: () => changeValue(-1),
         Home: () => onChange(0),
         End: () => onChange(max),
         Enter: () => onChange(value),

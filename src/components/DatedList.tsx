@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { createStyles } from '@/theme';
 
 import { getDayLabel } from './dayLabel';
-import { ErrorState } from './ErrorState';
+import { LoadErrorState } from './LoadErrorState';
 import { LoadingState } from './LoadingState';
 import type { ScreenListProps } from './ScreenBody';
 import { Text } from './Text';
@@ -74,15 +74,8 @@ export function DatedList<Item extends DatedItem>({
 }
 
 function ListStatus({ status, hasMore, retry }: DatedListProps<DatedItem>['query']) {
-  const { t } = useTranslation();
   if (status === 'error') {
-    return (
-      <ErrorState
-        title={t('common.loadFailed')}
-        message={t('common.loadFailedHint')}
-        onRetry={retry}
-      />
-    );
+    return <LoadErrorState onRetry={retry} />;
   }
   return status === 'loading' || hasMore ? <LoadingState /> : null;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from '@/i18n';
 
-import { ErrorState } from './ErrorState';
 import { InnerScreen } from './InnerScreen';
+import { LoadErrorState } from './LoadErrorState';
 import { LoadingState } from './LoadingState';
 import { Screen } from './Screen';
 
@@ -20,11 +20,7 @@ export function PendingScreen({ status, onRetry, onBack }: PendingScreenProps) {
     </Screen>
   ) : (
     <InnerScreen title={t('common.appName')} onBack={onBack}>
-      <ErrorState
-        title={t('common.loadFailed')}
-        message={t('common.loadFailedHint')}
-        onRetry={onRetry}
-      />
+      <LoadErrorState onRetry={onRetry} />
     </InnerScreen>
   );
 }

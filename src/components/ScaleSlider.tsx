@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
+import { DIARY_LIMITS } from '@/domain/diary';
 import { useTranslation } from '@/i18n';
 import { createStyles, useFontScale, useTheme } from '@/theme';
 
@@ -11,8 +12,8 @@ import { FittedText } from './FittedText';
 import { Text } from './Text';
 import { getWebProps } from './webProps';
 
-const MAX_VALUE = 10;
-const UNSET_POSITION = 5;
+const MAX_VALUE = DIARY_LIMITS.scale.max;
+const UNSET_POSITION = MAX_VALUE / 2;
 /** At 100% text. Fixed, so that a drag does not rewrap the label and move the slider. */
 const VALUE_WIDTH = 104;
 

@@ -34,7 +34,7 @@ export function Stepper({
   const backgroundColor = useFillColor();
   const text = valueText ?? format.number(value);
 
-  function changeBy(delta: number) {
+  function changeValue(delta: number) {
     onChange(Math.min(max, Math.max(min, value + delta)));
   }
 
@@ -51,7 +51,7 @@ export function Stepper({
         label={t('kit.decrease', { name: label })}
         accessibilityValue={{ text }}
         disabled={value <= min}
-        onPress={() => changeBy(-step)}
+        onPress={() => changeValue(-step)}
       />
       <Text variant="bodyStrong" align="center" tabular aria-live="polite" style={styles.value}>
         {text}
@@ -61,7 +61,7 @@ export function Stepper({
         label={t('kit.increase', { name: label })}
         accessibilityValue={{ text }}
         disabled={value >= max}
-        onPress={() => changeBy(step)}
+        onPress={() => changeValue(step)}
       />
     </View>
   );

@@ -20,7 +20,6 @@ export const SIZES = {
   iconMedium: 20,
   icon: 24,
   iconLarge: 32,
-  iconHuge: 40,
   thumb: 28,
   chip: 32,
   touchTarget: 44,

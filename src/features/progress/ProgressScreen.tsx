@@ -4,8 +4,8 @@ import { useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { DatedList } from '@/components/DatedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
+import { LoadErrorState } from '@/components/LoadErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { SectionDivider } from '@/components/SectionDivider';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -45,9 +45,7 @@ export function ProgressScreen() {
   if (totals.status === 'error' || chart.status === 'error') {
     return (
       <ProgressFrame>
-        <ErrorState
-          title={t('common.loadFailed')}
-          message={t('common.loadFailedHint')}
+        <LoadErrorState
           onRetry={() => [totals, history, chart].forEach((query) => query.retry())}
         />
       </ProgressFrame>
