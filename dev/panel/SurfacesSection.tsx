@@ -13,23 +13,20 @@ import { getServices } from '@/services';
 import { findWidgetContent } from '@/services/widgets';
 import { useTimeStore } from '@/state/time';
 
-import type { SurfaceRecorder } from '../standIns/surfaceRecorder';
-import { surfaceRecorder } from '../standIns/surfaces';
+import { surfaceRecorder } from '../standIns/devSurfaces';
 
 const INITIAL_PAIN = 6;
 
-interface RecorderProps {
-  recorder: SurfaceRecorder;
-}
-
 export function SurfacesSection() {
+  // A development build on a phone uses the real system surfaces.
+  const isRecording = getServices().widgets === surfaceRecorder.services.widgets;
   return (
     <>
-      {surfaceRecorder && (
+      {isRecording && (
         <>
-          <LiveActivityPreview recorder={surfaceRecorder} />
-          <WidgetPreview recorder={surfaceRecorder} />
-          <VoiceShortcuts recorder={surfaceRecorder} />
+          <LiveActivityPreview />
+          <WidgetPreview />
+          <VoiceShortcuts />
         </>
       )}
       <SectionTitle title="Shortcut links" />
@@ -43,8 +40,8 @@ export function SurfacesSection() {
   );
 }
 
-function LiveActivityPreview({ recorder }: RecorderProps) {
-  const { lockScreen: content, background } = useStore(recorder.store);
+function LiveActivityPreview() {
+  const { lockScreen: content, background } = useStore(surfaceRecorder.store);
   return (
     <>
       <SectionTitle
@@ -72,16 +69,18 @@ function LiveActivityPreview({ recorder }: RecorderProps) {
           key={command}
           variant="secondary"
           label={`Live Activity: ${label}`}
-          onPress={() => recorder.pressButton(command)}
+          onPress={() => surfaceRecorder.pressButton(command)}
         />
       ))}
     </>
   );
 }
 
-function WidgetPreview({ recorder }: RecorderProps) {
+function WidgetPreview() {
   const now = useTimeStore((time) => time.now.epochMs);
-  const content = useStore(recorder.store, ({ timeline }) => findWidgetContent(timeline, now));
+  const content = useStore(surfaceRecorder.store, ({ timeline }) =>
+    findWidgetContent(timeline, now),
+  );
   if (!content) return null;
   return (
     <>
@@ -98,14 +97,14 @@ function WidgetPreview({ recorder }: RecorderProps) {
   );
 }
 
-function VoiceShortcuts({ recorder }: RecorderProps) {
+function VoiceShortcuts() {
   const [pain, setPain] = useState(INITIAL_PAIN);
-  const hasStarted = useStore(recorder.store, (recorded) => recorded.hasStarted);
+  const hasStarted = useStore(surfaceRecorder.store, (recorded) => recorded.hasStarted);
   const sendMessage = (fields: object) => {
     const { device, clock } = getServices();
     const id = device.createUuid();
     const text = JSON.stringify({ ...fields, id, at: clock.now() });
-    recorder.addInboxFile({ name: `${id}.json`, text });
+    surfaceRecorder.addInboxFile({ name: `${id}.json`, text });
   };
   return (
     <>
