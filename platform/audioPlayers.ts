@@ -13,19 +13,26 @@ export function configureAudioMode(): Promise<void> {
   });
 }
 
+let isAudioModeConfigured = false;
+
+export async function configureAudioModeOnce(): Promise<void> {
+  if (!isAudioModeConfigured) await configureAudioMode();
+  isAudioModeConfigured = true;
+}
+
 /** Without `keepAudioSessionActive`, the end of a sound deactivates the session and cuts speech off. */
-export function createPlayer(source: number): AudioPlayer {
+export function createSoundPlayer(source: number): AudioPlayer {
   return createAudioPlayer(source, { keepAudioSessionActive: true });
 }
 
-export function releasePlayer(player: AudioPlayer): void {
+export function releaseSoundPlayer(player: AudioPlayer): void {
   player.pause();
   // remove() only unregisters the player. release() frees it.
   player.remove();
   player.release();
 }
 
-export const soundPool = createSoundPool(createPlayer, releasePlayer);
+export const soundPool = createSoundPool(createSoundPlayer, releaseSoundPlayer);
 
 export const playSound: Cues['playSound'] = (sound) => {
   const player = soundPool.getPlayer(sound);

@@ -1,16 +1,13 @@
 import type { Cues } from '@/services/cues';
 
 import { HandsFree } from '../../modules/hands-free/androidModule';
-import { configureAudioMode, playSound, soundPool } from '../audioPlayers';
+import { configureAudioModeOnce, playSound, soundPool } from '../audioPlayers';
 import { VIBRATION_PATTERNS } from '../vibrationPatterns';
-
-let isAudioModeConfigured = false;
 
 export const androidCues: Cues = {
   async prepare() {
     // Once per process, because expo-audio also resets the system's call audio routing.
-    if (!isAudioModeConfigured) await configureAudioMode();
-    isAudioModeConfigured = true;
+    await configureAudioModeOnce();
     soundPool.schedulePreload();
   },
   playSound,

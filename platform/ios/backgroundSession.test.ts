@@ -21,7 +21,7 @@ beforeEach(() => {
 
 afterEach(() => applyMode('off'));
 
-test('loops an audible bed that leaves the audio session active', async () => {
+test('plays an audible loop that leaves the audio session active', async () => {
   await applyMode('running');
   expect(createAudioPlayer).toHaveBeenCalledWith(expect.anything(), {
     keepAudioSessionActive: true,
@@ -29,7 +29,7 @@ test('loops an audible bed that leaves the audio session active', async () => {
   expect(player).toMatchObject({ loop: true, volume: 0.5 });
 });
 
-test('mutes the bed when sounds are off', async () => {
+test('mutes the loop when sounds are off', async () => {
   await applyMode('running', false);
   expect(player.volume).toBe(0);
 });

@@ -3,34 +3,34 @@ import { setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { BackgroundSession, BackgroundState } from '@/services/backgroundSession';
 
-import { createPlayer, releasePlayer } from '../audioPlayers';
+import { createSoundPlayer, releaseSoundPlayer } from '../audioPlayers';
 
-const BED_SOURCE: number = require('../../assets/sounds/bed.wav');
+const LOOP_SOURCE: number = require('../../assets/sounds/backgroundLoop.wav');
 
-const BED_VOLUME = 0.5;
+const LOOP_VOLUME = 0.5;
 
 // Keeps a new session's loop behind the deactivation of the previous session.
 const enqueueTask = createTaskQueue();
-let bedPlayer: AudioPlayer | undefined;
+let loopPlayer: AudioPlayer | undefined;
 
-async function updateBed({ mode, soundOn }: BackgroundState): Promise<void> {
+async function updateAudioLoop({ mode, soundOn }: BackgroundState): Promise<void> {
   if (mode === 'running') {
-    bedPlayer ??= createPlayer(BED_SOURCE);
-    bedPlayer.loop = true;
-    bedPlayer.volume = soundOn ? BED_VOLUME : 0;
-    bedPlayer.play();
+    loopPlayer ??= createSoundPlayer(LOOP_SOURCE);
+    loopPlayer.loop = true;
+    loopPlayer.volume = soundOn ? LOOP_VOLUME : 0;
+    loopPlayer.play();
     return;
   }
   // A pause frees the player too, because expo-audio would restart it when a call ends.
-  if (bedPlayer) releasePlayer(bedPlayer);
-  bedPlayer = undefined;
+  if (loopPlayer) releaseSoundPlayer(loopPlayer);
+  loopPlayer = undefined;
   if (mode === 'off') await setIsAudioActiveAsync(false);
 }
 
-/** iOS suspends a background app unless it is playing audio, so a running session loops a quiet bed. */
+/** iOS suspends a background app unless it is playing audio, so a running session plays a quiet loop. */
 export const iosBackgroundSession: BackgroundSession = {
   applyState(state) {
     // A call that holds the audio session makes this fail, and the next resume tries again.
-    enqueueTask(() => updateBed(state)).catch(() => undefined);
+    enqueueTask(() => updateAudioLoop(state)).catch(() => undefined);
   },
 };

@@ -1,7 +1,7 @@
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { Speaker } from '@/services/speaker';
 
-import { configureAudioMode } from '../audioPlayers';
+import { configureAudioModeOnce } from '../audioPlayers';
 import { speaker } from '../speaker';
 
 /** Sound-effect voices such as Bubbles and Zarvox, and the robotic Eloquence family. */
@@ -13,7 +13,6 @@ const RATE_SLOPE = 0.5;
 
 // Keeps a stop behind the utterance that is still waiting for the audio mode.
 const enqueueTask = createTaskQueue();
-let isAudioModeConfigured = false;
 
 export const iosSpeaker: Speaker = {
   async listVoices() {
@@ -24,8 +23,7 @@ export const iosSpeaker: Speaker = {
   speak(utterance, callbacks) {
     enqueueTask(async () => {
       // Before any session, the default mode would stop music and obey the silent switch.
-      if (!isAudioModeConfigured) await configureAudioMode();
-      isAudioModeConfigured = true;
+      await configureAudioModeOnce();
       speaker.speak({ ...utterance, rate: 1 + (utterance.rate - 1) * RATE_SLOPE }, callbacks);
     }).catch(callbacks.onError);
   },

@@ -6,7 +6,7 @@ import { MESSAGES as ENGLISH_MESSAGES } from './locales/en';
 import { loadMessages } from './messages';
 import { createTranslator, type RegionalPreferences, type Translator } from './translator';
 
-export type { DateStyle, Formatter } from './format';
+export type { DateStyle } from './format';
 export type { MessageKey, Translate } from './keys';
 export type { Translator } from './translator';
 

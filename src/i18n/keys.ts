@@ -10,6 +10,6 @@ type KeyPaths<Tree> = {
 export type MessageKey = KeyPaths<typeof ENGLISH_MESSAGES>;
 
 /** Placeholder values. Numbers are formatted for the locale, and `count` selects a plural form. */
-export type MessageValues = Readonly<Record<string, string | number>>;
+type MessageValues = Readonly<Record<string, string | number>>;
 
 export type Translate = (key: MessageKey, values?: MessageValues) => string;

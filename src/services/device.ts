@@ -1,6 +1,6 @@
 import type { Weekday } from '@/domain/localDate';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** BCP 47 tags in the user's order of preference. */
   readonly localeTags: readonly string[];
   readonly firstWeekday: Weekday;

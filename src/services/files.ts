@@ -5,7 +5,7 @@ export interface TextFile {
   readonly text: string;
 }
 
-export interface PickedFile {
+interface PickedFile {
   readonly sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
   /** Frees the app's copy. The user's file is not changed. */

@@ -11,7 +11,7 @@ export interface Utterance {
 }
 
 /** Engines guarantee none of these calls, and may make them after `stop()`. */
-export interface UtteranceCallbacks {
+interface UtteranceCallbacks {
   readonly onStart: () => void;
   readonly onDone: () => void;
   readonly onError: () => void;

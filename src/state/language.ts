@@ -10,14 +10,17 @@ const enqueueTask = createTaskQueue();
 let appliedInputs: string | undefined;
 
 /** `setting` is null when it follows the device. */
-export function resolveLanguage(setting: Language | null): Language {
-  return setting ?? selectLanguage(getServices().device.getLocale().localeTags);
+export function resolveLanguage(
+  setting: Language | null,
+  locale = getServices().device.getLocale(),
+): Language {
+  return setting ?? selectLanguage(locale.localeTags);
 }
 
 export function applyInterfaceLanguage(): Promise<void> {
   return enqueueTask(async () => {
-    const language = resolveLanguage(useSettings.getState().interfaceLanguage);
     const locale = getServices().device.getLocale();
+    const language = resolveLanguage(useSettings.getState().interfaceLanguage, locale);
     const inputs = JSON.stringify([language, locale]);
     // A new translator renders every screen again.
     if (inputs === appliedInputs) return;

@@ -23,12 +23,12 @@ const MAX_SESSION_SECONDS =
   ROUTINE_LIMITS.itemCount.max * (MAX_STEP_SECONDS + ROUTINE_LIMITS.restSeconds.max);
 
 /** Refinement options. An issue without them is the problem `invalidValue`. */
-function reportAs(problem: BackupProblem) {
+function createProblemOptions(problem: BackupProblem) {
   return { params: { problem } };
 }
 
 /** Options for a refinement across fields, which runs only when each field is valid by itself. */
-function reportAt(fieldName: string) {
+function createCrossFieldOptions(fieldName: string) {
   return { path: [fieldName], when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };
 }
 
@@ -58,7 +58,7 @@ function createPercentSchema({ min, max, step = 1 }: { min: number; max: number;
 function createTableSchema<Row extends { id: string }>(rowSchema: z.ZodType<Row>) {
   return z
     .array(rowSchema)
-    .refine((rows) => areUnique(rows.map(({ id }) => id)), reportAs('duplicate'));
+    .refine((rows) => areUnique(rows.map(({ id }) => id)), createProblemOptions('duplicate'));
 }
 
 const {
@@ -68,8 +68,8 @@ const {
 } = diaryEntrySchema.shape;
 /** An id becomes a segment of a route's path. */
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const exerciseIdSchema = z.string().refine(findExercise, reportAs('unknownContent'));
-const programIdSchema = z.string().refine(findProgram, reportAs('unknownContent'));
+const exerciseIdSchema = z.string().refine(findExercise, createProblemOptions('unknownContent'));
+const programIdSchema = z.string().refine(findProgram, createProblemOptions('unknownContent'));
 
 const settingsSchema = z.object({
   reminderOn: z.boolean(),
@@ -102,11 +102,11 @@ const enrollmentSchema = z
       status === 'completed'
         ? currentDay === getDayCount(programId)
         : currentDay <= getDayCount(programId),
-    reportAt('currentDay'),
+    createCrossFieldOptions('currentDay'),
   )
   .refine(
     (enrollment) => enrollment.advancedOn.length <= countDaysDone(enrollment),
-    reportAt('advancedOn'),
+    createCrossFieldOptions('advancedOn'),
   );
 
 const quickLogSchema = z.object({
@@ -148,17 +148,20 @@ const programLogSchema = quickLogSchema
     dayIndex: z.int().min(1),
     enrollmentId: idSchema.nullable(),
   })
-  .refine(({ refId, dayIndex }) => dayIndex <= getDayCount(refId), reportAt('dayIndex'))
+  .refine(
+    ({ refId, dayIndex }) => dayIndex <= getDayCount(refId),
+    createCrossFieldOptions('dayIndex'),
+  )
   .refine(
     ({ refId, source }) => (source === 'focus') === (findProgram(refId)?.kind === 'focus'),
-    reportAt('source'),
+    createCrossFieldOptions('source'),
   );
 
 const sessionLogSchema = z
   .discriminatedUnion('source', [quickLogSchema, routineLogSchema, programLogSchema])
-  .refine((log) => log.endedAt >= log.startedAt, reportAt('endedAt'))
-  .refine((log) => log.secondsDone <= log.secondsPlanned, reportAt('secondsDone'))
-  .refine((log) => isLocalDateOf(log.startedAt, log), reportAt('localDate'));
+  .refine((log) => log.endedAt >= log.startedAt, createCrossFieldOptions('endedAt'))
+  .refine((log) => log.secondsDone <= log.secondsPlanned, createCrossFieldOptions('secondsDone'))
+  .refine((log) => isLocalDateOf(log.startedAt, log), createCrossFieldOptions('localDate'));
 
 const backupRoutineSchema = routineSchema.extend({
   id: idSchema,
@@ -171,7 +174,7 @@ const backupRoutineSchema = routineSchema.extend({
 
 const backupEntrySchema = diaryEntrySchema
   .safeExtend({ id: idSchema })
-  .refine((entry) => isLocalDateOf(entry.at, entry), reportAt('localDate'));
+  .refine((entry) => isLocalDateOf(entry.at, entry), createCrossFieldOptions('localDate'));
 
 /** Unknown keys are dropped, so a file cannot carry an entitlement in. */
 export const backupSchema = z.object({
@@ -180,7 +183,7 @@ export const backupSchema = z.object({
   settings: settingsSchema,
   enrollments: createTableSchema(enrollmentSchema).refine(
     (enrollments) => enrollments.filter(isActiveMainProgram).length <= 1,
-    reportAs('multipleActivePrograms'),
+    createProblemOptions('multipleActivePrograms'),
   ),
   routines: createTableSchema(backupRoutineSchema),
   sessionLogs: createTableSchema(sessionLogSchema),

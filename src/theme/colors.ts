@@ -1,7 +1,7 @@
-// Plain data with no imports: the widgets and the app config read this file too.
-export const BRAND_COLORS = { forest: '#163300', lime: '#9FE870', pale: '#E2F6D5' } as const;
-
-const { forest, lime, pale } = BRAND_COLORS;
+// Plain data with no imports: the widgets read this file too.
+const forest = '#163300';
+const lime = '#9FE870';
+const pale = '#E2F6D5';
 
 const SCHEME_INDEPENDENT_COLORS = {
   hero: forest,

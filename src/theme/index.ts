@@ -1,13 +1,13 @@
-export type { ColorName, Colors } from './colors';
+export type { ColorName } from './colors';
 export { createStyles } from './createStyles';
 export { FONT_SOURCES } from './fonts';
 export { useFontScale } from './fontScale';
 export { ICON_CODE_POINTS, ICON_FONT_FAMILY } from './icons';
 export { MaxFontScaleContext, useMaxFontScale } from './maxFontScale';
 export { SurfaceContext, useFillColor, useSurface, useToneColor } from './surfaces';
-export type { Surface, Tone } from './surfaces';
+export type { Tone } from './surfaces';
 export { ThemeProvider, useReducedMotion, useTheme } from './ThemeProvider';
-export { THEMES, type ColorScheme, type Theme } from './themes';
+export { THEMES, type Theme } from './themes';
 export {
   estimateWordWidth,
   getLongestWordLength,

@@ -117,7 +117,7 @@ export const CUES: Record<string, Cue> = {
 };
 
 /** iOS suspends a locked app that plays no audio, so this loops quietly during a session. */
-export const BED: AmbientLoop = {
+export const BACKGROUND_LOOP: AmbientLoop = {
   seconds: 6,
   peak: 0.04,
   chordHertz: [PITCH.G3, PITCH.C4, PITCH.E4, PITCH.G4, PITCH.C5],

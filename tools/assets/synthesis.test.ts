@@ -1,4 +1,4 @@
-import { BED, CUES } from './sounds';
+import { BACKGROUND_LOOP, CUES } from './sounds';
 import { renderAmbientLoop, renderCue } from './synthesis';
 
 describe('renderCue', () => {
@@ -11,7 +11,7 @@ describe('renderCue', () => {
 
 describe('renderAmbientLoop', () => {
   it('keeps the same slope across the loop boundary', () => {
-    const samples = renderAmbientLoop(BED);
+    const samples = renderAmbientLoop(BACKGROUND_LOOP);
     expect(samples[0] - samples.at(-1)).toBeCloseTo(samples[1] - samples[0], 5);
   });
 });

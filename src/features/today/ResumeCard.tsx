@@ -12,7 +12,7 @@ import { getSessionTitle } from '@/state/session/labels';
 import { endResumableSession } from '@/state/session/recovery';
 import { useAsyncAction } from '@/state/useAsyncAction';
 
-async function endAndOpenFeedback(): Promise<void> {
+async function endSessionAndOpenFeedback(): Promise<void> {
   const logId = await endResumableSession();
   if (logId) router.navigate(`/feedback/${logId}`);
 }
@@ -20,7 +20,7 @@ async function endAndOpenFeedback(): Promise<void> {
 export function ResumeCard({ checkpoint: { header, progress } }: { checkpoint: Checkpoint }) {
   const translator = useTranslation();
   const { t } = translator;
-  const ending = useAsyncAction(endAndOpenFeedback);
+  const ending = useAsyncAction(endSessionAndOpenFeedback);
   const exercise = getExercise(getStep(progress).exerciseId);
   return (
     <HeroCard>

@@ -9,7 +9,7 @@ import { sendPlayerCommand } from '../session/store';
 export function startLockScreenSync(lockScreen: LockScreen): void {
   let sentSnapshotJson: string | undefined;
 
-  function sendIfChanged(): void {
+  function sendContentIfChanged(): void {
     const { session } = liveSessionStore.getState();
     const snapshot = session && createLockScreenSnapshot(session.player);
     const snapshotJson = JSON.stringify(snapshot);
@@ -19,17 +19,17 @@ export function startLockScreenSync(lockScreen: LockScreen): void {
     else lockScreen.showSession(createLockScreenContent(session, snapshot, getTranslator()));
   }
 
-  liveSessionStore.subscribe(sendIfChanged);
+  liveSessionStore.subscribe(sendContentIfChanged);
   subscribeToTranslator(() => {
     sentSnapshotJson = undefined;
-    sendIfChanged();
+    sendContentIfChanged();
   });
   lockScreen.addCommandListener((command) => {
     // iOS may have dropped the last update, so a command that changes nothing also gets a reply.
     sentSnapshotJson = undefined;
     sendPlayerCommand(command);
-    sendIfChanged();
+    sendContentIfChanged();
   });
   // With no session yet, this removes the activity of a process that was killed.
-  sendIfChanged();
+  sendContentIfChanged();
 }

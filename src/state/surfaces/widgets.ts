@@ -40,7 +40,7 @@ export function startWidgetSync(widgets: Widgets): void {
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let sentTimelineJson: string | undefined;
 
-  function sendIfChanged(): void {
+  function sendTimelineIfChanged(): void {
     const currentEntry = createEntry(getServices().clock.now());
     const laterEntries = listComingMidnights(currentEntry.startsAt).map(createEntry);
     const timelineJson = JSON.stringify([currentEntry.content, laterEntries]);
@@ -54,7 +54,7 @@ export function startWidgetSync(widgets: Widgets): void {
 
   function scheduleUpdate(): void {
     clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(sendIfChanged, DEBOUNCE_MS);
+    debounceTimer = setTimeout(sendTimelineIfChanged, DEBOUNCE_MS);
   }
 
   for (const store of [useUserData, useEntitlement, useTimeStore]) {

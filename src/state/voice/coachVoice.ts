@@ -39,9 +39,9 @@ export function refreshVoiceList(): void {
 
 export async function loadCoachVoice(): Promise<CoachVoice> {
   await voiceListRequest;
-  const requestedLanguage = resolveLanguage(useSettings.getState().voiceLanguage);
-  const { localeTags } = getServices().device.getLocale();
-  const selection = selectVoice(requestedLanguage, localeTags, knownVoices);
+  const locale = getServices().device.getLocale();
+  const requestedLanguage = resolveLanguage(useSettings.getState().voiceLanguage, locale);
+  const selection = selectVoice(requestedLanguage, locale.localeTags, knownVoices);
   const { t } = await loadTranslator(selection?.language ?? requestedLanguage);
   const hasScreenReader = await getServices().device.isScreenReaderEnabled();
   const announcementDelayMs = hasScreenReader ? SCREEN_READER_DELAY_MS : 0;
