@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // Three labels share one line. iOS shows a larger copy on long press.
@@ -51,14 +51,15 @@ export function TabBar<Key extends string>({ items, selected, onSelect }: TabBar
                   >
                     <Icon name={icon} tone={isSelected ? 'onAccent' : 'quiet'} />
                   </View>
-                  <Text
+                  <FittedText
                     variant="captionStrong"
                     align="center"
                     tone={isSelected ? 'default' : 'quiet'}
                     maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                    style={styles.label}
                   >
                     {label}
-                  </Text>
+                  </FittedText>
                 </>
               )}
             </Touchable>
@@ -91,6 +92,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.screen,
   },
+  label: { alignSelf: 'stretch' },
   pressedPill: { backgroundColor: colors.card },
   selectedPill: { backgroundColor: colors.accent },
 }));

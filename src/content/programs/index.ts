@@ -32,3 +32,8 @@ export function getProgramDay(programId: string, dayIndex: number): ProgramDay<P
   if (!day) throw new RangeError(`Program ${programId} has no dayIndex ${dayIndex}`);
   return day;
 }
+
+/** The main program that follows the main program `programId`, if there is one. */
+export function findNextProgram(programId: string): Program<ProgramTextKey> | undefined {
+  return MAIN_PROGRAMS[MAIN_PROGRAMS.findIndex(({ id }) => id === programId) + 1];
+}

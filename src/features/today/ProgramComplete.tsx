@@ -1,25 +1,28 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { ExercisePoster } from '@/components/ExercisePoster';
+import { FittedText } from '@/components/FittedText';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/IconTile';
+import { ProBadge } from '@/components/ProBadge';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
 import { Row } from '@/components/Row';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { MAIN_PROGRAMS, type ProgramTextKey } from '@/content/programs';
+import { findNextProgram, type ProgramTextKey } from '@/content/programs';
 import type { Program } from '@/domain/program';
 import { useTranslation } from '@/i18n';
-import { activateProgram } from '@/state/navigation';
-import { useAsyncAction } from '@/state/useAsyncAction';
+import { useAccess } from '@/state/entitlement';
 
-/** Congratulates the user on a finished program, and offers the next one or a repeat. */
-export function ProgramComplete({ program }: { program: Program<ProgramTextKey> }) {
+interface ProgramProps {
+  program: Program<ProgramTextKey>;
+}
+
+/** Congratulates the user on a finished program, and introduces the next one. */
+export function ProgramComplete({ program }: ProgramProps) {
   const { t } = useTranslation();
-  const activation = useAsyncAction(activateProgram);
-  const nextProgram = MAIN_PROGRAMS[MAIN_PROGRAMS.indexOf(program) + 1];
+  const nextProgram = findNextProgram(program.id);
   return (
     <>
       <HeroCard>
@@ -28,34 +31,34 @@ export function ProgramComplete({ program }: { program: Program<ProgramTextKey> 
           <Text variant="bodySmall" tone="quiet">
             {t(program.titleKey)}
           </Text>
-          <Text variant="title" tone="accent" heading>
+          <FittedText variant="title" tone="accent" heading>
             {t('today.programComplete')}
-          </Text>
+          </FittedText>
           <Text variant="bodySmall" tone="quiet">
             {t('today.programCompleteBody')}
           </Text>
         </View>
         <ProgramDayBar dayCount={program.dayCount} doneCount={program.dayCount} />
       </HeroCard>
-      {nextProgram && (
-        <>
-          <SectionTitle title={t('player.upNext')} />
-          <Row
-            variant="card"
-            leading={<ExercisePoster exerciseId={nextProgram.coverExerciseId} />}
-            title={t(nextProgram.titleKey)}
-            subtitle={t(nextProgram.summaryKey)}
-            chevron
-            onPress={() => router.navigate(`/programs/${nextProgram.id}`)}
-          />
-          <Button label={t('today.nextProgram')} onPress={() => activation.run(nextProgram.id)} />
-        </>
-      )}
-      <Button
-        variant={nextProgram ? 'secondary' : 'primary'}
-        icon="replay"
-        label={t('today.repeatProgram')}
-        onPress={() => activation.run(program.id)}
+      {nextProgram && <NextProgram program={nextProgram} />}
+    </>
+  );
+}
+
+function NextProgram({ program }: ProgramProps) {
+  const { t } = useTranslation();
+  const isLocked = useAccess({ kind: 'program', program, dayIndex: 1 }) === 'needsPro';
+  return (
+    <>
+      <SectionTitle title={t('player.upNext')} />
+      <Row
+        variant="card"
+        leading={<ExercisePoster exerciseId={program.coverExerciseId} />}
+        title={t(program.titleKey)}
+        subtitle={t(program.summaryKey)}
+        trailing={isLocked && <ProBadge />}
+        chevron={!isLocked}
+        onPress={() => router.navigate(`/programs/${program.id}`)}
       />
     </>
   );

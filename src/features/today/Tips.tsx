@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -26,7 +27,7 @@ export function DailyTip() {
           {t('today.tipTitle')}
         </Text>
       </View>
-      <Text tone="onTint">{t(tip.textKey)}</Text>
+      <FittedText tone="onTint">{t(tip.textKey)}</FittedText>
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { useTodayWorkout } from '@/state/todayWorkout';
 
 import { ChooseProgramCard } from './ChooseProgramCard';
 import { ProgramComplete } from './ProgramComplete';
+import { ProgramCompleteActions } from './ProgramCompleteActions';
 import { ResumeCard } from './ResumeCard';
 import { ShortcutTiles } from './ShortcutTiles';
 import { StreakButton } from './StreakButton';
@@ -48,7 +49,14 @@ function WorkoutSection() {
   const resumable = useSessionStore((state) => state.resumable);
   if (resumable) return <ResumeCard checkpoint={resumable} />;
   if (workout.status === 'noProgram') return <ChooseProgramCard />;
-  if (workout.status === 'finished') return <ProgramComplete program={workout.program} />;
+  if (workout.status === 'finished') {
+    return (
+      <>
+        <ProgramComplete program={workout.program} />
+        <ProgramCompleteActions program={workout.program} />
+      </>
+    );
+  }
   return (
     <>
       <WorkoutCard workout={workout} />
