@@ -5,11 +5,11 @@ import { InnerScreen } from '@/components/InnerScreen';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { findExercise } from '@/content/exercises';
 import { useTranslation, type MessageKey } from '@/i18n';
-import { goBack, goToToday, openSession } from '@/state/navigation';
+import { goBack, goToToday } from '@/state/navigation';
 import { useSpeechSample } from '@/state/voice/useSpeechSample';
 
 import { ExerciseDetails } from './ExerciseDetails';
-import { toggleQuickExercise, useQuickExerciseIds } from '../quick/quickDraft';
+import { openTrialSession, toggleQuickExercise, useQuickExerciseIds } from '../quick/quickDraft';
 
 export function ExerciseScreen() {
   const { t } = useTranslation();
@@ -17,7 +17,6 @@ export function ExerciseScreen() {
   const exercise = findExercise(exerciseId);
   if (!exercise) return <NotFoundScreen onGoToToday={goToToday} />;
 
-  const items = [{ exerciseId, seconds: exercise.defaultSeconds, restSeconds: 0 }];
   return (
     <InnerScreen
       title={t(exercise.titleKey)}
@@ -27,7 +26,7 @@ export function ExerciseScreen() {
           <Button
             label={t('catalog.tryExercise')}
             icon="play-arrow"
-            onPress={() => openSession({ kind: 'quick', items })}
+            onPress={() => openTrialSession(exercise)}
           />
           <SelectionButton exerciseId={exerciseId} />
         </>

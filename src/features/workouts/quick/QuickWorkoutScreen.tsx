@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { goBack, openSession } from '@/state/navigation';
+import { goBack } from '@/state/navigation';
 
-import { useQuickDraft } from './quickDraft';
+import { openDraftSession, useQuickDraft } from './quickDraft';
 import { quickDraftSchema } from '../editor/draftSchema';
 import { useWorkoutForm } from '../editor/useWorkoutForm';
 import { WorkoutEditor } from '../editor/WorkoutEditor';
@@ -24,7 +24,7 @@ export function QuickWorkoutScreen() {
       form={form}
       title={t('common.quickWorkout')}
       submitButton={{ label: t('common.start'), icon: 'play-arrow' }}
-      onSubmit={({ items }) => openSession({ kind: 'quick', items })}
+      onSubmit={openDraftSession}
       onBack={goBack}
     />
   );

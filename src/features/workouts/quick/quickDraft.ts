@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Exercise } from '@/domain/exercise';
+import { summarizeProgress } from '@/domain/player/summary';
 import { useDisclaimerStore } from '@/state/disclaimer';
+import { openSession } from '@/state/navigation';
 import { useSessionStore } from '@/state/session/store';
 
-import { createDraftItem, EMPTY_DRAFT, type WorkoutDraft } from '../editor/draft';
+import { createDraftItem, EMPTY_DRAFT, type Workout, type WorkoutDraft } from '../editor/draft';
 
 /**
  * The catalog's selection and the quick workout's form values are one draft, so that moving
@@ -12,16 +15,32 @@ import { createDraftItem, EMPTY_DRAFT, type WorkoutDraft } from '../editor/draft
  */
 export const useQuickDraft = create<WorkoutDraft>(() => EMPTY_DRAFT);
 
+/** A trial of one exercise is also a quick session, and must not clear the draft. */
+let latestQuickOrigin: 'draft' | 'trial' | null = null;
+
 // Deleting all data resets the disclaimer, and must not leave a selection behind.
 useDisclaimerStore.subscribe(({ isAccepted }) => {
   if (!isAccepted) clearQuickDraft();
 });
 
-// The draft outlives a start that is stopped at once, so that the user can correct it.
+// The draft outlives an incomplete session, so that the user can correct it or start again.
 useSessionStore.subscribe(({ session }, previous) => {
   const isJustSaved = session?.status === 'saved' && previous.session?.status !== 'saved';
-  if (isJustSaved && session.header.source === 'quick') clearQuickDraft();
+  if (!isJustSaved) return;
+  const isDraftSession = session.header.source === 'quick' && latestQuickOrigin === 'draft';
+  if (isDraftSession && summarizeProgress(session.player).completed) clearQuickDraft();
 });
+
+export function openDraftSession({ items }: Workout): void {
+  latestQuickOrigin = 'draft';
+  openSession({ kind: 'quick', items });
+}
+
+export function openTrialSession({ id, defaultSeconds }: Exercise): void {
+  latestQuickOrigin = 'trial';
+  const items = [{ exerciseId: id, seconds: defaultSeconds, restSeconds: 0 }];
+  openSession({ kind: 'quick', items });
+}
 
 /** Sorted, so that reordering the workout does not re-render the catalog behind it. */
 export function useQuickExerciseIds(): readonly string[] {
