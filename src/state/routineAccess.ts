@@ -1,12 +1,12 @@
-import { decideAccess, type Access, type AccessTarget } from '@/domain/access';
+import type { Access, AccessTarget } from '@/domain/access';
 
-import { useProStatus } from './entitlement';
+import { useAccess } from './entitlement';
 import { requestAccess } from './navigation';
 
 const ROUTINE_TARGET: AccessTarget = { kind: 'routine' };
 
 export function useRoutineAccess(): Access {
-  return decideAccess(ROUTINE_TARGET, useProStatus());
+  return useAccess(ROUTINE_TARGET);
 }
 
 /** Resolves false after opening the Paywall or asking the user to connect. */

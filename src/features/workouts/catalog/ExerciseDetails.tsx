@@ -14,7 +14,7 @@ import { useTranslation } from '@/i18n';
 import { useSettings } from '@/state/settings';
 import { createStyles, useReducedMotion } from '@/theme';
 
-import { getDurationLabel } from './exerciseText';
+import { getDefaultSecondsLabel } from './exerciseText';
 
 const POSITION_ICONS = { seated: 'chair-alt', standing: 'accessibility-new' } as const;
 const CLIP_TO_WINDOW_HEIGHT_RATIO = 0.38;
@@ -37,7 +37,7 @@ export function ExerciseDetails({ exercise, instructionAction }: ExerciseDetails
         <Text>{t(exercise.instructionKey)}</Text>
       </View>
       <View style={styles.badges}>
-        <Badge icon="timer" label={getDurationLabel(exercise, t)} />
+        <Badge icon="timer" label={getDefaultSecondsLabel(exercise, t)} />
         <Badge icon="signal-cellular-alt" label={t(`common.level${level}`)} />
         <Badge icon={POSITION_ICONS[position]} label={t(`catalog.position.${position}`)} />
       </View>

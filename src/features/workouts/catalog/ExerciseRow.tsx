@@ -10,7 +10,7 @@ import type { Exercise } from '@/domain/exercise';
 import { useTranslation } from '@/i18n';
 import { createStyles, useIsVeryNarrow, useTheme } from '@/theme';
 
-import { getDurationLabel } from './exerciseText';
+import { getDefaultSecondsLabel } from './exerciseText';
 
 interface ExerciseRowProps {
   exercise: Exercise<ExerciseId>;
@@ -48,7 +48,10 @@ export const ExerciseRow = memo(function ExerciseRow({
       <Row
         role="checkbox"
         title={title}
-        subtitle={format.labels(getDurationLabel(exercise, t), t(`common.level${exercise.level}`))}
+        subtitle={format.labels(
+          getDefaultSecondsLabel(exercise, t),
+          t(`common.level${exercise.level}`),
+        )}
         selected={selected}
         onPress={() => onToggle(exercise.id)}
         style={[styles.checkbox, !isStacked && styles.inlineCheckbox]}

@@ -5,7 +5,10 @@ import type { Translate } from '@/i18n';
 
 import type { SearchText } from './search';
 
-export function getDurationLabel({ bilateral, defaultSeconds }: Exercise, t: Translate): string {
+export function getDefaultSecondsLabel(
+  { bilateral, defaultSeconds }: Exercise,
+  t: Translate,
+): string {
   return getSecondsLabel(defaultSeconds, bilateral, t);
 }
 
