@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { loadFonts } from '@/features/shell/fontStore';
 import { restoreBackup } from '@/state/backup';
 import { resetDisclaimer } from '@/state/disclaimer';
 import { saveSubscription } from '@/state/entitlement';
@@ -50,6 +51,8 @@ async function expectRouteToShow(initialUrl: string, text: string) {
   expect(await screen.findAllByText(text, { includeHiddenElements: true })).not.toHaveLength(0);
   expect(listStringsOutsideText()).toEqual([]);
 }
+
+beforeAll(loadFonts);
 
 beforeEach(async () => {
   await launchApp({ billing: createFakeBilling() });
