@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles, getMaxFontScale } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { Screen } from './Screen';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Text } from './Text';
@@ -34,9 +35,9 @@ export function TabScreen({
             </Text>
           ) : null}
           <View style={styles.titleLine}>
-            <Text variant="title" heading={1} style={styles.title}>
+            <FittedText variant="title" heading={1} style={styles.title}>
               {title}
-            </Text>
+            </FittedText>
             {trailing ? <View style={styles.actions}>{trailing}</View> : null}
           </View>
         </View>

@@ -4,6 +4,8 @@ import { collectInEachLanguage } from './support/languages';
 import { findLayoutFaults } from './support/layoutFaults';
 import { collectFaults, FLOW_NAMES } from './support/screenFlows';
 
+const LONG_WORD_LANGUAGES = ['de', 'el', 'fi', 'ru'];
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 /** Sets the browser's font size, which the app follows as it follows a phone's text size. */
@@ -24,7 +26,9 @@ for (const flowName of FLOW_NAMES) {
   test(`200% text with reduced motion fits a small phone in ${flowName}`, async ({ page }) => {
     await setFontScale(page, 2);
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    const faults = await collectFaults(page, flowName, () => page.evaluate(findLayoutFaults));
+    const faults = await collectFaults(page, flowName, () =>
+      collectInEachLanguage(page, () => page.evaluate(findLayoutFaults), LONG_WORD_LANGUAGES),
+    );
     expect(faults).toEqual([]);
   });
 }

@@ -30,13 +30,14 @@ export async function setDeviceLanguage(page: Page, language: string) {
   await waitForLayout(page);
 }
 
-/** Runs `findFaults` on the current screen in each language, and ends in English. */
+/** Runs `findFaults` on the current screen in each of `languages`, and ends in English. */
 export async function collectInEachLanguage(
   page: Page,
   findFaults: (language: string) => Promise<string[]>,
+  languages: readonly string[] = LANGUAGES,
 ) {
   const faults = [];
-  for (const language of [...LANGUAGES.filter((tag) => tag !== 'en'), 'en']) {
+  for (const language of [...languages.filter((tag) => tag !== 'en'), 'en']) {
     await setDeviceLanguage(page, language);
     faults.push(...(await findFaults(language)).map((fault) => `${language} ${fault}`));
   }
