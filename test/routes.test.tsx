@@ -15,10 +15,12 @@ import backup from './fixtures/backup-v1.json';
 // react-native-sortables does not run on Reanimated's mock.
 jest.mock('@/features/workouts/editor/SortableItems', () => ({ SortableItems: () => null }));
 
+const UNRATED_LOG = backup.sessionLogs.find(({ feedback }) => feedback === null);
+
 const ROUTE_TEXTS = [
   ['/', 'Tip of the day'],
   ['/start', 'Pause'],
-  [`/feedback/${backup.sessionLogs[0].id}`, 'How did that feel?'],
+  [`/feedback/${UNRATED_LOG.id}`, 'How did that feel?'],
   ['/programs', 'My routines'],
   ['/programs/gentleStart', 'First moves'],
   ['/programs/gentleStart/1', 'Shoulder roll'],
