@@ -144,7 +144,6 @@ describe('Android', () => {
     for (const { $ } of entries)
       if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
     expect([...permissions].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
-      'ACCESS_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
