@@ -49,6 +49,11 @@ function startBackgroundWork(): void {
   startSystemSurfaces();
 }
 
+/** Most users keep it, and the error screen needs it. English remains if it fails to load. */
+function preloadDeviceLanguage(): Promise<void> {
+  return applyInterfaceLanguage().catch(() => undefined);
+}
+
 async function loadStores(): Promise<void> {
   const data = await getDatabase().readStartupData(getFirstRecentDate());
   setStoredSettings(data.settings);
@@ -67,13 +72,12 @@ function classifyLoadError(error: unknown): LoadFailure {
 export async function startApp(services: Services): Promise<void> {
   installServices(services);
   try {
-    await Promise.all([openDatabase(), loadDisclaimer()]);
+    await Promise.all([openDatabase(), loadDisclaimer(), preloadDeviceLanguage()]);
     await loadStores();
     await applyInterfaceLanguage();
     await endExpiredSession();
   } catch (error) {
-    // The error screen uses the device language, or English if that fails to load too.
-    await applyInterfaceLanguage().catch(() => undefined);
+    await preloadDeviceLanguage();
     useAppStore.setState({ status: classifyLoadError(error) });
     return;
   }
