@@ -12,7 +12,7 @@ function createEntry(changes = {}) {
   return { ...createComfortEntry(stamp, 4), ...changes };
 }
 
-function exportAndParse(changes) {
+function exportAndParseCsv(changes) {
   const { data } = Papa.parse(formatDiaryCsv([createEntry(changes)]), {
     header: true,
     delimiter: ',',
@@ -47,7 +47,7 @@ test.each([
   [-210, '2027-01-06T22:00:15-03:30'],
   [840, '2027-01-07T15:30:15+14:00'],
 ])('writes the local time at offset %i as %s', (utcOffsetMinutes, expected) => {
-  expect(exportAndParse({ utcOffsetMinutes }).time).toBe(expected);
+  expect(exportAndParseCsv({ utcOffsetMinutes }).time).toBe(expected);
 });
 
 test('quotes a note with a comma, quotes and a line break as one cell', () => {
@@ -59,7 +59,7 @@ test('quotes a note with a comma, quotes and a line break as one cell', () => {
 test.each(['=1+1', '+44 20', '-2 today', '@home', '\t=1', ' =1', '＝1+1', '=SUM(A1)\nsecond line'])(
   'prefixes the formula-like note %j with an apostrophe',
   (note) => {
-    expect(exportAndParse({ note }).note).toBe(`'${note}`);
+    expect(exportAndParseCsv({ note }).note).toBe(`'${note}`);
   },
 );
 
@@ -67,7 +67,7 @@ test('any other note is read back unchanged', () => {
   const unit = fc.constantFrom('a', ' ', ',', ';', '"', '\n', '\r', '=', '首', '🙂');
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
-      expect(exportAndParse({ note: `a${text}` }).note).toBe(`a${text}`);
+      expect(exportAndParseCsv({ note: `a${text}` }).note).toBe(`a${text}`);
     }),
   );
 });

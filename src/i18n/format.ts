@@ -63,6 +63,8 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
       getNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(value),
     percent: (wholePercent: number) =>
       getNumberFormat({ style: 'percent' }).format(wholePercent / 100),
+    /** Such as 3/7. */
+    ratio: (first: number, second: number) => `${formatNumber(first)}/${formatNumber(second)}`,
     /** m:ss */
     duration: (totalSeconds: number) => {
       const seconds = getNumberFormat({ minimumIntegerDigits: 2 }).format(totalSeconds % 60);

@@ -14,7 +14,7 @@ beforeEach(async () => {
   await enrollInProgram('gentleStart');
 });
 
-async function completeAndRate(ratings) {
+async function completeAndRateSession(ratings) {
   for (const rating of ratings)
     await submitFeedback(await completeTodayWorkout(), { rating, comfort: null });
 }
@@ -28,7 +28,7 @@ test.each([
   [['right'], 30],
   [['hard', 'hard', 'hard'], 26],
 ])('after %j, a 30 s exercise lasts %i s', async (ratings, expected) => {
-  await completeAndRate(ratings);
+  await completeAndRateSession(ratings);
   await startTodayWorkout();
   expect(getSession().player.plan[0].sideSeconds).toBe(expected);
 });
@@ -57,7 +57,7 @@ test('the comfort slider makes a diary entry with no stiffness or headache', asy
 });
 
 test('an untouched slider saves nothing', async () => {
-  await completeAndRate(['easy']);
+  await completeAndRateSession(['easy']);
   expect(await readDiary()).toEqual([]);
 });
 
@@ -67,6 +67,6 @@ test.each([
   [['hard', 'hard', null], true],
   [['hard', 'hard', 'right'], false],
 ])('after %j, the disclaimer tip is shown: %s', async (ratings, expected) => {
-  await completeAndRate(ratings);
+  await completeAndRateSession(ratings);
   expect(isHardTwice(useUserData.getState().recentRatings)).toBe(expected);
 });

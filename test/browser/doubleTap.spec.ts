@@ -2,7 +2,7 @@ import { getButton, openApp, runDevAction } from './support/app';
 import { expect, test } from './support/fixtures';
 
 /** Delivers the second tap only after the first has put `nextElement` on screen. */
-async function tapTwice(control, nextElement) {
+async function doubleTapElement(control, nextElement) {
   await control.click();
   await expect(nextElement).toBeVisible();
   await nextElement.hover();
@@ -12,7 +12,7 @@ async function tapTwice(control, nextElement) {
 
 test('a double tap on New entry does not save the blank form', async ({ page }) => {
   await openApp(page, '/diary');
-  await tapTwice(getButton(page, 'New entry'), getButton(page, 'Save'));
+  await doubleTapElement(getButton(page, 'New entry'), getButton(page, 'Save'));
   await getButton(page, 'Close').click();
   await expect(page.getByText('No entries yet')).toBeVisible();
 });
@@ -26,7 +26,7 @@ test('a double tap on Start over asks, and a separate tap resets the program', a
   await openApp(page, '/programs/gentleStart');
   const confirmButton = getButton(page.getByRole('dialog'), 'Start over');
 
-  await tapTwice(getButton(page, 'Start over'), confirmButton);
+  await doubleTapElement(getButton(page, 'Start over'), confirmButton);
   await confirmButton.click();
 
   await expect(page.getByTestId('today-day')).toHaveText('Day 1 of 14');

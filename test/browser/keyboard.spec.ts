@@ -14,7 +14,7 @@ function describeFocus() {
 }
 
 /** Presses Tab until `target` has focus, and checks each stop on the way. */
-async function tabTo(target) {
+async function tabToElement(target) {
   const page = target.page();
   const maxTabCount = 40;
   await expect(target).toBeVisible();
@@ -27,12 +27,12 @@ async function tabTo(target) {
 }
 
 async function pressKeyOn(target, key = 'Enter') {
-  await tabTo(target);
+  await tabToElement(target);
   await target.page().keyboard.press(key);
 }
 
-async function typeInto(page, name: string, text: string) {
-  await tabTo(page.getByRole('textbox', { name }));
+async function typeIntoField(page, name: string, text: string) {
+  await tabToElement(page.getByRole('textbox', { name }));
   await page.keyboard.type(text);
 }
 
@@ -68,9 +68,9 @@ test('the keyboard alone saves a diary entry', async ({ page }) => {
   await pressKeyOn(getButton(page, 'New entry'));
   await pressKeyOn(page.getByRole('slider', { name: 'Comfort' }), 'ArrowRight');
   await pressKeyOn(page.getByRole('radio', { name: 'Yes' }), 'Space');
-  await typeInto(page, 'Systolic', '120');
-  await typeInto(page, 'Diastolic', '80');
-  await typeInto(page, 'Note', 'Better');
+  await typeIntoField(page, 'Systolic', '120');
+  await typeIntoField(page, 'Diastolic', '80');
+  await typeIntoField(page, 'Note', 'Better');
   await pressKeyOn(getButton(page, 'Save'));
   await expect(
     getButton(page, /Comfort 6 Headache Yes Blood pressure 120.80 Better/),
@@ -88,7 +88,7 @@ test('focus moves to a new screen, and returns to the control that opened it', a
 test('Escape closes a sheet, and returns focus to the control that opened it', async ({ page }) => {
   await openApp(page, '/settings');
   await pressKeyOn(getButton(page, 'Delete all data'));
-  await tabTo(page.getByRole('textbox'));
+  await tabToElement(page.getByRole('textbox'));
   await page.keyboard.press('Escape');
   await expect(getButton(page, 'Delete all data')).toBeFocused();
 });

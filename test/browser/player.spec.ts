@@ -20,7 +20,7 @@ async function listSpokenTexts(page) {
   return (await getSpokenUtterances(page)).map(({ text }) => text);
 }
 
-async function skipTo(page, step: string) {
+async function skipToStep(page, step: string) {
   while ((await page.getByTestId('player-step').textContent()) !== step) {
     await page.clock.fastForward(500);
     await getButton(page, 'Skip').click();
@@ -127,7 +127,7 @@ test('the clip pauses with the session', async ({ page }) => {
 
 test('the clip is flipped for the right side only', async ({ page }) => {
   const clip = page.getByRole('img', { name: /^Demonstration/ });
-  await skipTo(page, '2/6');
+  await skipToStep(page, '2/6');
   await expect(page.getByText('Left side')).toBeVisible();
   await expect(clip).toHaveCSS('transform', 'none');
   while (await page.getByText('Left side').isVisible()) await page.clock.fastForward(60_000);

@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 
 const ONE_DAY_MS = 86_400_000;
 
-async function finishAndRate(page, rating: string) {
+async function finishAndRateSession(page, rating: string) {
   await playToEnd(page);
   await page.getByRole('radio', { name: rating }).click();
 }
@@ -39,7 +39,7 @@ test('a finished first day, its streak and its history survive a reload', async 
 
 test("answering easy makes the next session's items 5% longer, rounded", async ({ page }) => {
   await startGentleStart(page);
-  await finishAndRate(page, 'Easy');
+  await finishAndRateSession(page, 'Easy');
   await getButton(page, 'Done').click();
   await expect(page.getByText('Done for today')).toBeVisible();
   await page.clock.fastForward(ONE_DAY_MS);
@@ -63,11 +63,11 @@ test('two hard answers in a row show the disclaimer tip on Feedback and Today', 
 }) => {
   const tip = page.getByText('Go gently').filter({ visible: true });
   await startGentleStart(page);
-  await finishAndRate(page, 'Hard');
+  await finishAndRateSession(page, 'Hard');
   await expect(tip).toHaveCount(0);
   await getButton(page, 'Done').click();
   await page.getByTestId('today-start').click();
-  await finishAndRate(page, 'Hard');
+  await finishAndRateSession(page, 'Hard');
   await expect(tip).toHaveCount(1);
   await getButton(page, 'Done').click();
   await expect(page.getByTestId('today-start')).toBeVisible();

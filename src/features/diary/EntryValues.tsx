@@ -25,10 +25,7 @@ export function EntryValues({ values }: { values: DiaryValues }) {
       {(systolic !== null || pulse !== null) && (
         <View style={styles.values}>
           {systolic !== null && diastolic !== null && (
-            <LabelledValue
-              label={t('diary.pressure')}
-              value={`${format.number(systolic)}/${format.number(diastolic)}`}
-            />
+            <LabelledValue label={t('diary.pressure')} value={format.ratio(systolic, diastolic)} />
           )}
           {pulse !== null && (
             <LabelledValue label={t('diary.pulse')} value={format.number(pulse)} />

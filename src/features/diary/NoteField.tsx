@@ -21,7 +21,7 @@ export function NoteField({ control }: EntryFieldProps) {
           placeholder={t('diary.notePlaceholder')}
           value={field.value}
           multiline
-          hint={`${format.number([...field.value].length)}/${format.number(max)}`}
+          hint={format.ratio([...field.value].length, max)}
           error={fieldState.error && t('diary.issue.noteTooLong', { max })}
           onChangeText={field.onChange}
           onBlur={field.onBlur}

@@ -28,7 +28,7 @@ export function PlayerHeader() {
   return (
     <View style={styles.header}>
       <Text variant="bodyStrong" tabular ltr aria-hidden testID="player-step">
-        {`${format.number(step)}/${format.number(total)}`}
+        {format.ratio(step, total)}
       </Text>
       <SegmentedProgress
         label={t('player.stepOfTotal', { step, total })}

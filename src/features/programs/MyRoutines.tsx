@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
 import { IconTile } from '@/components/IconTile';
+import { LockableRow } from '@/components/LockableRow';
 import { Notice } from '@/components/Notice';
 import { SectionTitle } from '@/components/SectionTitle';
 import type { Routine } from '@/domain/routine';
@@ -14,7 +15,6 @@ import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
 import { useTheme } from '@/theme';
 
-import { LockableRow } from './LockableRow';
 
 async function openBuilder(): Promise<void> {
   if (await requestRoutineAccess()) router.navigate('/routines/new');

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
+import { LockableRow } from '@/components/LockableRow';
 import type { RowProps } from '@/components/Row';
 import { getProgramDay } from '@/content/programs';
 import { useTranslation } from '@/i18n';
 import { usePlan } from '@/state/plans';
 import { getPlanSummary } from '@/state/session/labels';
 
-import { LockableRow } from './LockableRow';
 import { useDayAccess, type ProgramProps } from './programHooks';
 import { getLengthAndLevel } from './programLabels';
 

@@ -1,10 +1,10 @@
 import type { ProgramTextKey } from '@/content/programs';
-import { decideAccess, type Access } from '@/domain/access';
+import type { Access } from '@/domain/access';
 import { getDayStatus, type DayStatus } from '@/domain/dayStatus';
 import type { Enrollment } from '@/domain/enrollment';
 import type { Program } from '@/domain/program';
 import { findProgramEnrollment } from '@/state/enrollments';
-import { useProStatus } from '@/state/entitlement';
+import { useAccess } from '@/state/entitlement';
 import { useToday } from '@/state/time';
 import { useUserData } from '@/state/userData';
 
@@ -27,5 +27,5 @@ export function useDayStatus(program: Program, dayIndex: number): DayStatus {
 }
 
 export function useDayAccess(program: Program, dayIndex: number): Access {
-  return decideAccess({ kind: 'program', program, dayIndex }, useProStatus());
+  return useAccess({ kind: 'program', program, dayIndex });
 }

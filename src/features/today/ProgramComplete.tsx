@@ -5,9 +5,8 @@ import { ExercisePoster } from '@/components/ExercisePoster';
 import { FittedText } from '@/components/FittedText';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/IconTile';
-import { ProBadge } from '@/components/ProBadge';
+import { LockableRow } from '@/components/LockableRow';
 import { ProgramDayBar } from '@/components/ProgramDayBar';
-import { Row } from '@/components/Row';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { findNextProgram, type ProgramTextKey } from '@/content/programs';
@@ -51,13 +50,12 @@ function NextProgram({ program }: ProgramProps) {
   return (
     <>
       <SectionTitle title={t('player.upNext')} />
-      <Row
+      <LockableRow
         variant="card"
         leading={<ExercisePoster exerciseId={program.coverExerciseId} />}
         title={t(program.titleKey)}
         subtitle={t(program.summaryKey)}
-        trailing={isLocked && <ProBadge />}
-        chevron={!isLocked}
+        isLocked={isLocked}
         onPress={() => router.navigate(`/programs/${program.id}`)}
       />
     </>

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { ExercisePoster } from '@/components/ExercisePoster';
-import { ProBadge } from '@/components/ProBadge';
-import { Row } from '@/components/Row';
+import { LockableRow } from '@/components/LockableRow';
 import { getProgramDay } from '@/content/programs';
 import type { Program } from '@/domain/program';
 import { useTranslation } from '@/i18n';
@@ -13,13 +12,12 @@ export function TomorrowRow({ program, dayIndex }: { program: Program; dayIndex:
   const day = getProgramDay(program.id, dayIndex);
   const isLocked = useAccess({ kind: 'program', program, dayIndex }) === 'needsPro';
   return (
-    <Row
+    <LockableRow
       variant="card"
       leading={<ExercisePoster exerciseId={day.coverExerciseId} />}
       title={format.labels(t('today.tomorrow'), t('common.dayNumber', { day: dayIndex }))}
       subtitle={t(day.titleKey)}
-      trailing={isLocked && <ProBadge />}
-      chevron={!isLocked}
+      isLocked={isLocked}
       onPress={() => router.navigate(`/programs/${program.id}/${dayIndex}`)}
     />
   );

@@ -36,7 +36,7 @@ export function createLockScreenContent(
     sessionSummary: getPlanSummary(session.player.plan, translator),
     exerciseTitle: t(getExercise(snapshot.exerciseId).titleKey),
     statusText: format.labels(...listStatusKeys(snapshot).map((key) => t(key))),
-    stepText: `${format.number(stepNumber)}/${format.number(stepCount)}`,
+    stepText: format.ratio(stepNumber, stepCount),
     stepNumber,
     stepCount,
     timer,

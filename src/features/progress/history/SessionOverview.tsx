@@ -50,7 +50,7 @@ export function SessionOverview({ log }: { log: SessionLog }) {
         <StatTile value={format.duration(log.secondsDone)} label={t('feedback.time')} />
         <StatTile value={format.duration(log.secondsPlanned)} label={t('progress.planned')} />
         <StatTile
-          value={`${format.number(doneCount)}/${format.number(log.steps.length)}`}
+          value={format.ratio(doneCount, log.steps.length)}
           label={t('feedback.exercises')}
         />
       </View>

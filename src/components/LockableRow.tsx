@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/IconTile';
-import { ProBadge } from '@/components/ProBadge';
-import { Row, type RowProps } from '@/components/Row';
 import { useTranslation } from '@/i18n';
 import { useIsNarrow, useTheme } from '@/theme';
+
+import { IconTile } from './IconTile';
+import { ProBadge } from './ProBadge';
+import { Row, type RowProps } from './Row';
 
 /** A row that ends in a chevron, or in the Pro lock. */
 export function LockableRow({ isLocked, ...rowProps }: RowProps & { isLocked: boolean }) {
