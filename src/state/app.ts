@@ -10,6 +10,7 @@ import { loadDisclaimer } from './disclaimer';
 import { useEntitlement, verifyEntitlementIfDue } from './entitlement';
 import { applyInterfaceLanguage } from './language';
 import { startReminderSync } from './reminders';
+import { enqueueSessionTask } from './session/queue';
 import { endExpiredSession } from './session/recovery';
 import { sendPlayerCommand, useSessionStore } from './session/store';
 import { setStoredSettings, useSettings } from './settings';
@@ -28,7 +29,7 @@ function handleForeground(): void {
   refreshTime();
   refreshVoiceList();
   void applyInterfaceLanguage();
-  void endExpiredSession();
+  void enqueueSessionTask(endExpiredSession);
 }
 
 function handleSettingsChange(settings: Settings, previous: Settings): void {
@@ -49,7 +50,7 @@ function startBackgroundWork(): void {
   startSystemSurfaces();
 }
 
-/** Most users keep it, and the error screen needs it. English remains if it fails to load. */
+/** The device language applies until the settings are read. English remains if it fails to load. */
 function preloadDeviceLanguage(): Promise<void> {
   return applyInterfaceLanguage().catch(() => undefined);
 }
@@ -75,7 +76,7 @@ export async function startApp(services: Services): Promise<void> {
     await Promise.all([openDatabase(), loadDisclaimer(), preloadDeviceLanguage()]);
     await loadStores();
     await applyInterfaceLanguage();
-    await endExpiredSession();
+    await enqueueSessionTask(endExpiredSession);
   } catch (error) {
     await preloadDeviceLanguage();
     useAppStore.setState({ status: classifyLoadError(error) });

@@ -38,9 +38,15 @@ export function ResumeCard({ checkpoint: { header, progress } }: { checkpoint: C
         variant="accent"
         icon="play-arrow"
         label={t('player.resume')}
+        disabled={ending.isPending}
         onPress={openResumableSession}
       />
-      <Button variant="secondary" label={t('player.endSession')} onPress={() => ending.run()} />
+      <Button
+        variant="secondary"
+        label={t('player.endSession')}
+        loading={ending.isPending}
+        onPress={() => ending.run()}
+      />
     </HeroCard>
   );
 }

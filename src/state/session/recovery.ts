@@ -4,16 +4,21 @@ import { getServices } from '@/services';
 
 import { getZonedTime } from '../time';
 import { showSaveError } from '../toast';
+import { enqueueSessionTask } from './queue';
 import { saveSession } from './save';
 import { useSessionStore } from './store';
 
-/** Saves the resumable session's time under the 80% rule. Resolves its log's id, if it has one. */
-export async function endResumableSession(): Promise<string | undefined> {
+/** Applies the 80% rule, and resolves the log's id if there is one. Run it in a session task. */
+export async function saveResumableSession(): Promise<string | undefined> {
   const { resumable } = useSessionStore.getState();
   if (!resumable) return undefined;
   const log = await saveSession(resumable);
   useSessionStore.setState({ resumable: null });
   return log?.id;
+}
+
+export function endResumableSession(): Promise<string | undefined> {
+  return enqueueSessionTask(saveResumableSession);
 }
 
 /** For a change of main program, after which Today must not offer a day of the old one. */
@@ -26,7 +31,7 @@ export async function endResumableProgramDay(): Promise<void> {
 async function endResumableSessionIfExpired(): Promise<void> {
   const { resumable } = useSessionStore.getState();
   if (!resumable || isResumable(resumable.savedAt, getServices().clock.now())) return;
-  await endResumableSession().catch(showSaveError);
+  await saveResumableSession().catch(showSaveError);
 }
 
 /** A pause lasts as long as the user likes, but must not turn a later day's workout into this one. */
@@ -40,6 +45,7 @@ async function endPausedSessionIfExpired(): Promise<void> {
   await session.waitForSave();
 }
 
+/** Run it in a session task. */
 export async function endExpiredSession(): Promise<void> {
   await endResumableSessionIfExpired();
   await endPausedSessionIfExpired();

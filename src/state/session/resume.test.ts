@@ -9,6 +9,7 @@ import {
 } from '../../../test/appHarness';
 import { enrollInProgram } from '../enrollments';
 import { activateProgram } from '../navigation';
+import { endResumableSession } from './recovery';
 import { resumeSession, startSession, startTodayWorkout } from './start';
 import { sendPlayerCommand, useSessionStore } from './store';
 
@@ -36,6 +37,16 @@ test('a double tap resumes once', async () => {
     'started',
     'alreadyRunning',
   ]);
+});
+
+test('a session that is being ended is not resumed', async () => {
+  await Promise.all([endResumableSession(), resumeSession()]);
+  expect(getSession()).toBeNull();
+});
+
+test('a session that is being resumed is not ended', async () => {
+  await Promise.all([resumeSession(), endResumableSession()]);
+  expect(await readSessionLogs()).toEqual([]);
 });
 
 test('starting the interrupted program day resumes it', async () => {

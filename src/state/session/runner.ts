@@ -52,7 +52,7 @@ class SessionRunner {
   dispatchEvent(event: PlayerEvent): void {
     const previous = this.session.player;
     if (previous.phase === 'ended') return;
-    // A session that is stopped during a pause ended when the pause began.
+    // A pause keeps its start time until a resume, so a session stopped during it ended then.
     const keepsPauseTime = previous.pauseReason !== null && HALTING_EVENTS.includes(event.type);
     const now = keepsPauseTime ? previous.updatedAt : getServices().clock.now();
     const { state: player, effects } = reducePlayer(previous, event, now);

@@ -7,7 +7,6 @@ import { createProgress } from '@/domain/player/reducer';
 import type { SessionItem } from '@/domain/program';
 import type { Routine } from '@/domain/routine';
 import type { SessionHeader } from '@/domain/sessionLog';
-import { createTaskQueue } from '@/domain/taskQueue';
 import { getServices } from '@/services';
 
 import { useDisclaimerStore } from '../disclaimer';
@@ -18,7 +17,8 @@ import { useSettings } from '../settings';
 import { getZonedTime } from '../time';
 import { getTodayWorkout } from '../todayWorkout';
 import { useUserData } from '../userData';
-import { endExpiredSession, endResumableSession } from './recovery';
+import { enqueueSessionTask } from './queue';
+import { endExpiredSession, saveResumableSession } from './recovery';
 import { runSession } from './runner';
 import { isSessionOpen, useSessionStore } from './store';
 
@@ -34,11 +34,8 @@ export type StartResult =
 
 type SessionOrigin = Pick<SessionHeader, 'source'> & Partial<SessionHeader>;
 
-const enqueueTask = createTaskQueue();
-
-/** Starts are serialised, so the second tap of a double tap finds the first one's session. */
 function guardStart(start: () => Promise<StartResult>): Promise<StartResult> {
-  return enqueueTask(async () => {
+  return enqueueSessionTask(async () => {
     if (!useDisclaimerStore.getState().isAccepted) return 'needsDisclaimer';
     await endExpiredSession();
     return isSessionOpen(useSessionStore.getState().session) ? 'alreadyRunning' : start();
@@ -97,7 +94,7 @@ async function runRequest(request: SessionRequest): Promise<StartResult> {
   const access = await checkAccess(target);
   if (access !== 'allowed') return access;
   // The new session's first checkpoint would overwrite the stored one.
-  await endResumableSession();
+  await saveResumableSession();
   switch (request.kind) {
     case 'program':
       return runProgramDay(request.programId, request.dayIndex);
@@ -116,7 +113,7 @@ export function startSession(request: SessionRequest): Promise<StartResult> {
 
 /** Accepts the offer that is on screen, even if its 30 minutes have run out since it appeared. */
 export function resumeSession(): Promise<StartResult> {
-  return enqueueTask(async () => {
+  return enqueueSessionTask(async () => {
     const { resumable } = useSessionStore.getState();
     return resumable ? runCheckpoint(resumable) : 'alreadyRunning';
   });
