@@ -10,7 +10,7 @@ import { useVariantColors } from './useVariantColors';
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: 'primary' | 'accent' | 'secondary' | 'danger' | 'text' | 'dangerText';
-  /** Decoration, which very large text replaces. */
+  /** Hidden when `useIsVeryNarrow()`, to leave the line to the label. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { estimateWordWidth } from '@/theme';
 
@@ -6,13 +7,20 @@ import { FittedText } from './FittedText';
 
 jest.mock('@/theme/fontScale', () => ({ STYLE_FONT_SCALE: 1, useFontScale: () => 2 }));
 
+const BODY_FONT_SIZE = 16;
 const WORD = 'Schulterkreisen';
 const WORD_WIDTH = estimateWordWidth(WORD.length, 'body', 1);
 
 function renderAndGetScale(text, width, props = {}) {
   render(<FittedText {...props}>{text}</FittedText>);
   fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { width } } });
-  return screen.getByText(text).props.maxFontSizeMultiplier;
+  const {
+    allowFontScaling,
+    maxFontSizeMultiplier = Infinity,
+    style,
+  } = screen.getByText(text).props;
+  const systemScale = allowFontScaling ? Math.min(2, maxFontSizeMultiplier) : 1;
+  return (systemScale * StyleSheet.flatten(style).fontSize) / BODY_FONT_SIZE;
 }
 
 describe('at 200% text', () => {

@@ -32,6 +32,8 @@ export interface TextProps extends NativeTextProps {
   ltr?: boolean;
   /** The language of the text, where it differs from the interface's. */
   language?: string;
+  /** Applied in place of the user's text size. */
+  fixedFontScale?: number;
   ref?: Ref<NativeText>;
 }
 
@@ -43,6 +45,7 @@ export function Text({
   heading = false,
   ltr = false,
   language,
+  fixedFontScale,
   maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
@@ -56,13 +59,14 @@ export function Text({
   return (
     <NativeText
       role={headingLevel && 'heading'}
+      allowFontScaling={fixedFontScale === undefined}
       maxFontSizeMultiplier={maxScale}
       accessibilityLanguage={textLanguage}
       lineBreakStrategyIOS="standard"
       {...getWebProps({ 'aria-level': headingLevel, lang: language })}
       {...textProps}
       style={[
-        getTextStyle(variant, textLanguage, maxScale),
+        getTextStyle(variant, textLanguage, maxScale, fixedFontScale),
         tabular ? styles.tabular : styles.wrapping,
         {
           color,

@@ -69,9 +69,10 @@ export function getTextStyle(
   variant: TextVariant,
   language: string,
   maxScale = getMaxFontScale(variant),
+  fontScale = STYLE_FONT_SCALE,
 ): TextStyle {
   const { weight, tracking = 0, isNumeric, ...unscaled }: TypeSpec = TYPE_SCALE[variant];
-  const scale = Math.min(STYLE_FONT_SCALE, maxScale ?? Infinity);
+  const scale = Math.min(fontScale, maxScale ?? Infinity);
   const size = unscaled.size * scale;
   const lineHeight = unscaled.lineHeight * scale;
   const lineRatio = SYSTEM_FONT_LINE_RATIOS[language];
