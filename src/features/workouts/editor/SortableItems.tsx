@@ -29,6 +29,8 @@ export function SortableItems({ list, scrollRef }: SortableItemsProps) {
     <View style={styles.list}>
       <Sortable.Grid
         data={mountedItems}
+        // A batch that arrived during a drag would reset its order.
+        sortEnabled={mountedItems.length === items.length}
         customHandle
         dragActivationDelay={0}
         enableActiveItemSnap={false}
