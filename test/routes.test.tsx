@@ -66,7 +66,10 @@ test.each(ROUTE_TEXTS)('%s renders with the phone components', (path, text) =>
   expectRouteToShow(path, text),
 );
 
-test('a link shows onboarding until the disclaimer is accepted', async () => {
-  await resetDisclaimer();
-  await expectRouteToShow('/start', 'Before you start');
-});
+test.each(['/start', '/unknown'])(
+  '%s shows onboarding until the disclaimer is accepted',
+  async (path) => {
+    await resetDisclaimer();
+    await expectRouteToShow(path, 'Before you start');
+  },
+);

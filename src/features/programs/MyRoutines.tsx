@@ -15,7 +15,6 @@ import { useStoredQuery } from '@/state/useStoredQuery';
 import type { Db } from '@/storage/database';
 import { useTheme } from '@/theme';
 
-
 async function openBuilder(): Promise<void> {
   if (await requestRoutineAccess()) router.navigate('/routines/new');
 }

@@ -1,5 +1,6 @@
 /** The screens that open over the tabs. A test compares this list with app/. */
 export const INNER_ROUTE_NAMES: readonly string[] = [
+  '+not-found',
   'diary/[entryId]',
   'diary/index',
   'diary/new',
