@@ -43,6 +43,10 @@ export interface SessionLog extends SessionHeader, SessionSummary {
   readonly feedback: Rating | null;
 }
 
+export function countDoneSteps({ steps }: SessionSummary): number {
+  return steps.filter(({ outcome }) => outcome === 'done').length;
+}
+
 /** `ratings` is ordered newest first. */
 export function isHardTwice(ratings: readonly (Rating | null)[]): boolean {
   return ratings[0] === 'hard' && ratings[1] === 'hard';
