@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AddExercisesModal } from './AddExercisesModal';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const onAdd = jest.fn();
 const onClose = jest.fn();
 
@@ -25,6 +27,14 @@ it('closes at once with nothing selected', () => {
   pressButton('Close');
 
   expect(onClose).toHaveBeenCalled();
+});
+
+it('selects an exercise from its preview', () => {
+  pressButton('Details: Head turn');
+  pressButton('Select');
+  pressButton('Add 1 exercise');
+
+  expect(onAdd).toHaveBeenCalledWith(['neckTurn']);
 });
 
 describe('with a selection', () => {
@@ -56,6 +66,14 @@ describe('with a selection', () => {
     expect(onClose).toHaveBeenCalled();
     expect(onAdd).not.toHaveBeenCalled();
     expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  });
+
+  it('deselects an exercise from its preview', () => {
+    pressButton('Details: Head turn');
+    pressButton('Deselect');
+    pressButton('Add 1 exercise');
+
+    expect(onAdd).toHaveBeenCalledWith(['shoulderRoll']);
   });
 
   it('restores a cleared selection in its order', () => {

@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { getDirectionProps } from '@/components/directionProps';
 import { ScreenModal } from '@/components/ScreenModal';
-import { Sheet } from '@/components/Sheet';
 import { getWebProps } from '@/components/webProps';
-import { getExercise } from '@/content/exercises';
 import { useTranslation } from '@/i18n';
 import { useReducedMotion } from '@/theme';
 
-import { ExerciseDetails } from '../catalog/ExerciseDetails';
+import { ExercisePreviewSheet } from './ExercisePreviewSheet';
 import { ExercisePicker } from '../catalog/ExercisePicker';
 import { SelectionFooter } from '../catalog/SelectionFooter';
 
@@ -29,7 +27,6 @@ export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModal
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [previewId, setPreviewId] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const previewExercise = previewId === null ? null : getExercise(previewId);
 
   const toggleExercise = useCallback((exerciseId: string) => {
     setSelectedIds((ids) =>
@@ -61,7 +58,7 @@ export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModal
       aria-label={t('builder.addExercises')}
       onRequestClose={requestClose}
       // A browser leaves a modal exposed to screen readers while another covers it.
-      {...getWebProps({ 'aria-hidden': previewExercise !== null || isConfirming })}
+      {...getWebProps({ 'aria-hidden': previewId !== null || isConfirming })}
     >
       <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.content)}>
         <ExercisePicker
@@ -83,10 +80,13 @@ export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModal
           onToggle={toggleExercise}
           onOpenDetails={setPreviewId}
         />
-        {previewExercise && (
-          <Sheet visible title={t(previewExercise.titleKey)} onClose={() => setPreviewId(null)}>
-            <ExerciseDetails exercise={previewExercise} />
-          </Sheet>
+        {previewId !== null && (
+          <ExercisePreviewSheet
+            exerciseId={previewId}
+            selected={selectedIds.includes(previewId)}
+            onToggle={toggleExercise}
+            onClose={() => setPreviewId(null)}
+          />
         )}
         <ConfirmSheet
           visible={isConfirming}
