@@ -26,7 +26,7 @@ const RESULT_HANDLERS: Readonly<Record<StartResult, () => void>> = {
   alreadyRunning: () => usePlayerRequestCount.setState((count) => count + 1),
   // RootStack shows onboarding until the disclaimer is accepted.
   needsDisclaimer: () => undefined,
-  needsProgram: () => router.navigate('/programs'),
+  needsProgram: goToPrograms,
   needsPro: () => router.navigate('/paywall'),
   needsConnection: () => showToast('info', 'common.connectToVerify'),
 };
@@ -65,6 +65,12 @@ export async function activateProgram(programId: string): Promise<void> {
   await endResumableProgramDay();
   await enrollInProgram(programId);
   goToToday();
+}
+
+/** From an inner screen, `navigate` would push a second set of tabs. */
+function goToPrograms(): void {
+  if (router.canDismiss()) router.dismissTo('/programs');
+  else router.navigate('/programs');
 }
 
 export function goToToday(): void {

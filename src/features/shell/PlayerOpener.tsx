@@ -6,7 +6,7 @@ import { isSessionOpen, useSessionStore } from '@/state/session/store';
 
 /**
  * Keeps exactly one Player in the stack while a session is open. A shortcut can start a session
- * with no screen, and a link on a phone can remove the Player without asking its guard.
+ * with no screen.
  */
 export function PlayerOpener({ routeNames }: { routeNames: readonly string[] }) {
   const isOpen = useSessionStore(({ session }) => isSessionOpen(session));

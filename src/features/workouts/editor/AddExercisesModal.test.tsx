@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AddExercisesModal } from './AddExercisesModal';
 
@@ -61,7 +61,6 @@ describe('with a selection', () => {
   it('closes and drops the selection after Discard', () => {
     pressButton('Close');
     pressButton('Discard');
-    act(() => jest.runOnlyPendingTimers());
 
     expect(onClose).toHaveBeenCalled();
     expect(onAdd).not.toHaveBeenCalled();

@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { getDirectionProps } from '@/components/directionProps';
-import { ScreenModal } from '@/components/ScreenModal';
+import { ScreenFocusContext, ScreenModal } from '@/components/ScreenModal';
 import { getWebProps } from '@/components/webProps';
 import { useTranslation } from '@/i18n';
 import { useReducedMotion } from '@/theme';
@@ -11,9 +11,6 @@ import { useReducedMotion } from '@/theme';
 import { ExercisePreviewSheet } from './ExercisePreviewSheet';
 import { ExercisePicker } from '../catalog/ExercisePicker';
 import { SelectionFooter } from '../catalog/SelectionFooter';
-
-/** On iOS, dismissing a modal that still presents a sheet dismisses only the sheet. */
-const SHEET_DISMISSAL_DELAY_MS = 100;
 
 interface AddExercisesModalProps {
   visible: boolean;
@@ -27,6 +24,14 @@ export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModal
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [previewId, setPreviewId] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isScreenFocused = useContext(ScreenFocusContext);
+  const hasOpenSheet = previewId !== null || isConfirming;
+
+  // When the screen is uncovered, iOS could not present the modal and a sheet at once.
+  if (hasOpenSheet && !isScreenFocused) {
+    setPreviewId(null);
+    setIsConfirming(false);
+  }
 
   const toggleExercise = useCallback((exerciseId: string) => {
     setSelectedIds((ids) =>
@@ -48,17 +53,18 @@ export function AddExercisesModal({ visible, onAdd, onClose }: AddExercisesModal
   function discardSelection() {
     setIsConfirming(false);
     setSelectedIds([]);
-    setTimeout(onClose, SHEET_DISMISSAL_DELAY_MS);
+    onClose();
   }
 
   return (
     <ScreenModal
       visible={visible}
+      hasOpenSheet={hasOpenSheet}
       animationType={useReducedMotion() ? 'none' : 'slide'}
       aria-label={t('builder.addExercises')}
       onRequestClose={requestClose}
       // A browser leaves a modal exposed to screen readers while another covers it.
-      {...getWebProps({ 'aria-hidden': previewId !== null || isConfirming })}
+      {...getWebProps({ 'aria-hidden': hasOpenSheet })}
     >
       <View {...getDirectionProps(isRtl ? 'rtl' : 'ltr', styles.content)}>
         <ExercisePicker

@@ -1,0 +1,1 @@
+export { filterSystemLink as redirectSystemPath } from '@/features/shell/systemLinks';
