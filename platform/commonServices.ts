@@ -2,14 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services';
 
-import { systemClock } from './clock';
 import { device } from './device';
 import { files } from './files';
 import { systemServices } from './systemServices';
 
 /** The real services of every platform. No store is connected, so there is no `billing`. */
 export const commonServices: Services = {
-  clock: systemClock,
   device,
   files,
   flags: AsyncStorage,

@@ -3,6 +3,7 @@ import { androidCues } from './android/cues';
 import { notificationLockScreen } from './android/lockScreen';
 import { androidSpeaker } from './android/speaker';
 import { androidWidgets, registerWidgetTask } from './android/widgets';
+import { createPhoneClock } from './phoneClock';
 import { openSqlConnection } from './sqlConnection';
 import type { SystemServices } from './systemServices.types';
 import { HandsFree } from '../modules/hands-free/androidModule';
@@ -12,6 +13,7 @@ registerSessionTask();
 registerWidgetTask();
 
 export const systemServices: SystemServices = {
+  clock: createPhoneClock(HandsFree),
   openSqlConnection,
   speaker: androidSpeaker,
   cues: androidCues,

@@ -5,11 +5,13 @@ import { iosCues } from './ios/cues';
 import { liveActivityLockScreen } from './ios/lockScreen';
 import { iosSpeaker } from './ios/speaker';
 import { iosWidgets } from './ios/widgets';
+import { createPhoneClock } from './phoneClock';
 import { openSqlConnection } from './sqlConnection';
 import type { SystemServices } from './systemServices.types';
 import { HandsFree } from '../modules/hands-free/iosModule';
 
 export const systemServices: SystemServices = {
+  clock: createPhoneClock(HandsFree),
   async openSqlConnection() {
     await HandsFree.excludeFromBackup(defaultDatabaseDirectory);
     return openSqlConnection();

@@ -3,4 +3,4 @@ import type { SurfaceServices } from '@/services/surfaces';
 
 /** The services whose implementation differs between iOS, Android and the browser. */
 export type SystemServices = SurfaceServices &
-  Pick<Services, 'openSqlConnection' | 'speaker' | 'cues' | 'interruptions'>;
+  Pick<Services, 'clock' | 'openSqlConnection' | 'speaker' | 'cues' | 'interruptions'>;

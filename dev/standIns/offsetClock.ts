@@ -4,7 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Clock } from '@/services/clock';
 import { refreshTime } from '@/state/time';
 
-import { systemClock } from '../../platform/clock';
+import { platformServices } from '../../platform/services';
 
 const STORAGE_KEY = 'dev.clockOffsetDays';
 
@@ -12,8 +12,8 @@ let offsetDays = 0;
 
 /** The system clock, moved ahead by a stored number of days. */
 export const offsetClock: Clock = {
-  ...systemClock,
-  now: () => systemClock.now() + offsetDays * millisecondsInDay,
+  ...platformServices.clock,
+  now: () => platformServices.clock.now() + offsetDays * millisecondsInDay,
 };
 
 export async function loadClockOffset(): Promise<void> {

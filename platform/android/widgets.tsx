@@ -8,14 +8,13 @@ import {
 import { findWidgetContent, type WidgetEntry, type Widgets } from '@/services/widgets';
 
 import { TodayWidget } from './TodayWidget';
-import { systemClock } from '../clock';
 import { WIDGET_NAME } from '../widgetConstants';
 
 /** The periodic update reads the timeline from here, so it does not wait for the database. */
 const TIMELINE_KEY = 'widgetTimeline';
 
 function renderTimeline(timeline: readonly WidgetEntry[], { width }: WidgetInfo) {
-  return <TodayWidget content={findWidgetContent(timeline, systemClock.now())} width={width} />;
+  return <TodayWidget content={findWidgetContent(timeline, Date.now())} width={width} />;
 }
 
 export function registerWidgetTask(): void {

@@ -8,13 +8,13 @@ function renderPicker(props) {
   return screen.UNSAFE_getByType(DateTimePicker);
 }
 
-it('passes its value to the picker in local time', () => {
-  const date = renderPicker({ value: '21:05' }).props.value;
-  expect([date.getHours(), date.getMinutes()]).toEqual([21, 5]);
+it('passes its value to the picker in UTC', () => {
+  const { value, timeZoneName } = renderPicker({ value: '21:05' }).props;
+  expect([timeZoneName, value.getUTCHours(), value.getUTCMinutes()]).toEqual(['UTC', 21, 5]);
 });
 
 it('reports the picked time as zero-padded HH:mm', () => {
   const onChange = jest.fn();
-  fireEvent(renderPicker({ onChange }), 'valueChange', {}, new Date(2024, 0, 15, 0, 7));
+  fireEvent(renderPicker({ onChange }), 'valueChange', {}, new Date('2024-01-15T00:07:00Z'));
   expect(onChange).toHaveBeenCalledWith('00:07');
 });

@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { Platform } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -8,7 +7,6 @@ import { useTheme } from '@/theme';
 import { Button } from './Button';
 import type { TimeInputProps } from './TimeInput.types';
 
-// A fixed day, because today may lack the chosen time when the clocks go forward.
 const REFERENCE_DAY = '2024-01-15';
 
 export function TimeInput({ label, value, onChange, testID }: TimeInputProps) {
@@ -16,8 +14,10 @@ export function TimeInput({ label, value, onChange, testID }: TimeInputProps) {
   const { format } = useTranslation();
   const pickerProps = {
     mode: 'time',
-    value: new Date(`${REFERENCE_DAY}T${value}:00`),
-    onValueChange: (_event: unknown, date: Date) => onChange(lightFormat(date, 'HH:mm')),
+    // After travel, the picker has the new time zone while `Date` in Hermes keeps the old one.
+    timeZoneName: 'UTC',
+    value: new Date(`${REFERENCE_DAY}T${value}:00Z`),
+    onValueChange: (_event: unknown, date: Date) => onChange(date.toISOString().slice(11, 16)),
   } as const;
 
   if (Platform.OS === 'android') {
