@@ -232,7 +232,7 @@ describe('Android', () => {
     ]);
   });
 
-  test('builds expo-speech from its patched source, not from its precompiled archive', () => {
-    expect(autolinking.configuration.buildFromSource).toContain('expo-speech');
+  test.each(['expo-audio', 'expo-speech'])('builds %s from its patched source', (packageName) => {
+    expect(autolinking.configuration.buildFromSource).toContain(packageName);
   });
 });

@@ -6,7 +6,6 @@ import { VIBRATION_PATTERNS } from '../vibrationPatterns';
 
 export const androidCues: Cues = {
   async prepare() {
-    // Once per process, because expo-audio also resets the system's call audio routing.
     await configureAudioModeOnce();
     soundPool.schedulePreload();
   },
