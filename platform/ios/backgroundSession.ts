@@ -8,10 +8,12 @@ import { createSoundPlayer, releaseSoundPlayer } from '../audioPlayers';
 const LOOP_SOURCE: number = require('../../assets/sounds/backgroundLoop.wav');
 
 const LOOP_VOLUME = 0.5;
+const RETRY_DELAY_MS = 1000;
 
 // Keeps a new session's loop behind the deactivation of the previous session.
 const enqueueTask = createTaskQueue();
 let loopPlayer: AudioPlayer | undefined;
+let latestState: BackgroundState | undefined;
 
 async function updateAudioLoop({ mode, soundOn }: BackgroundState): Promise<void> {
   if (mode === 'running') {
@@ -27,10 +29,18 @@ async function updateAudioLoop({ mode, soundOn }: BackgroundState): Promise<void
   if (mode === 'off') await setIsAudioActiveAsync(false);
 }
 
+/** A call that holds the audio session makes the loop fail to start, so it is retried. */
+function enqueueUpdate(state: BackgroundState): void {
+  if (state !== latestState) return;
+  enqueueTask(() => updateAudioLoop(state)).catch(() => {
+    if (state.mode === 'running') setTimeout(() => enqueueUpdate(state), RETRY_DELAY_MS);
+  });
+}
+
 /** iOS suspends a background app unless it is playing audio, so a running session plays a quiet loop. */
 export const iosBackgroundSession: BackgroundSession = {
   applyState(state) {
-    // A call that holds the audio session makes this fail, and the next resume tries again.
-    enqueueTask(() => updateAudioLoop(state)).catch(() => undefined);
+    latestState = state;
+    enqueueUpdate(state);
   },
 };
