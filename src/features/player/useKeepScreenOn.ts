@@ -1,20 +1,24 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-let lockCount = 0;
+import { createTaskQueue } from '@/domain/taskQueue';
 
-/** Unlike `useKeepAwake`, this releases the lock only after it was granted; a browser may refuse. */
+const LOCK_TAG = 'player';
+
+// Serialised, so that a late release cannot end the lock of a later resume.
+const enqueueTask = createTaskQueue();
+
+/** A browser may refuse the lock, and refuses to release one that it has not granted. */
+function enqueueLockChange(changeLock: (tag: string) => Promise<void>): void {
+  enqueueTask(() => changeLock(LOCK_TAG)).catch(() => undefined);
+}
+
 export function useKeepScreenOn(isEnabled: boolean): void {
   useEffect(() => {
     if (!isEnabled) return undefined;
-    // A unique tag, so that a late release cannot end the lock of a later resume.
-    lockCount += 1;
-    const tag = `player-${lockCount}`;
-    const activation = activateKeepAwakeAsync(tag).then(
-      () => true,
-      () => false,
-    );
-    return () =>
-      void activation.then((isActive) => (isActive ? deactivateKeepAwake(tag) : undefined));
+    // Android cannot release the lock of a destroyed activity, and takes no new one while it is held.
+    enqueueLockChange(deactivateKeepAwake);
+    enqueueLockChange(activateKeepAwakeAsync);
+    return () => enqueueLockChange(deactivateKeepAwake);
   }, [isEnabled]);
 }
