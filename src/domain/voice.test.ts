@@ -35,6 +35,11 @@ test('an empty voice list leaves the requested language to the engine', () => {
   expect(selectVoice('fi', ['de-AT'], [])).toEqual({ language: 'fi' });
 });
 
+test('regional preferences in the device tag do not hide its region', () => {
+  const voices = [createVoice('en-US'), createVoice('en-GB')];
+  expect(selectVoice('en', ['en-GB-u-fw-mon'], voices).voiceId).toBe('en-GB');
+});
+
 test('an offline voice outranks a network voice of the device region', () => {
   const voices = [createVoice('en-GB', { requiresNetwork: true }), createVoice('en-AU')];
   expect(selectVoice('en', ['en-GB'], voices).voiceId).toBe('en-AU');

@@ -30,8 +30,9 @@ const READING_MS_PER_CHARACTER = 55;
 /** Han, kana and Hangul characters each carry about as much as three Latin letters. */
 const SYLLABIC_CHARACTERS = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
 
+/** Android appends regional preferences to a tag, as in en-GB-u-fw-mon. */
 function normalizeTag(localeTag: string): string {
-  return localeTag.toLowerCase().replaceAll('_', '-');
+  return localeTag.toLowerCase().replaceAll('_', '-').replace(/-u-.*/, '');
 }
 
 /** Criteria in descending priority: offline, device region, translation region, quality. */

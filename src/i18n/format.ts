@@ -45,9 +45,11 @@ export function createFormatter(localeTag: string, uses24HourClock: boolean | nu
   const getNumberFormat = memoizeByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
   );
+  // Hermes on iOS ignores `calendar`, but reads it from the tag. Only Android's tags have extensions.
+  const dateTag = localeTag.includes('-u-') ? localeTag : `${localeTag}-u-ca-gregory`;
   const getDateFormat = memoizeByOptions(
     (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+      new Intl.DateTimeFormat(dateTag, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
   const timeOptions = getTimeOptions(uses24HourClock);
 

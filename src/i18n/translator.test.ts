@@ -26,9 +26,22 @@ test.each([
   ['de', 'de-AT', '7. Jänner 2027'],
   ['ja', 'en-US', '2027年1月7日'],
   ['th', 'th-TH', expect.stringContaining('2027')],
+  ['th', 'th-TH-u-fw-mon', expect.stringContaining('2027')],
 ])('a date in %s on a %s device is %s', async (language, localeTag, expected) => {
   const { format } = await loadForLocale(language, localeTag);
   expect(format.date('2027-01-07', 'dayMonthYear')).toEqual(expected);
+});
+
+test('a date is Gregorian in an engine that ignores the calendar option', async () => {
+  const { DateTimeFormat } = Intl;
+  const { format } = await loadForLocale('th', 'th-TH');
+  const constructor = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((tag, options) => DateTimeFormat(tag, { ...options, calendar: undefined }));
+  const dateText = format.date('2027-01-07', 'dayMonthYear');
+  constructor.mockRestore();
+
+  expect(dateText).toContain('2027');
 });
 
 test.each([
