@@ -9,6 +9,7 @@ import { saveSubscription } from '@/state/entitlement';
 import { advanceTime, launchApp } from './appHarness';
 import { createFakeBilling } from './fakes/billing';
 import backup from './fixtures/backup-v1.json';
+import { listYogaFaults } from './yogaFaults';
 
 // The Chromium tests run the .web files. These run the phone's files in the phone's navigator.
 
@@ -52,6 +53,7 @@ async function expectRouteToShow(initialUrl: string, text: string) {
   await act(() => advanceTime(100));
   expect(await screen.findAllByText(text, { includeHiddenElements: true })).not.toHaveLength(0);
   expect(listStringsOutsideText()).toEqual([]);
+  expect(listYogaFaults(screen.toJSON())).toEqual([]);
 }
 
 beforeAll(loadFonts);

@@ -185,6 +185,6 @@ const useStyles = createStyles((theme) => {
       alignItems: 'center',
       gap: spacing.sm,
     },
-    titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+    titles: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
   };
 });

@@ -127,7 +127,7 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, flexShrink: 0 },
   value: {
     flexDirection: 'row',
     alignItems: 'center',

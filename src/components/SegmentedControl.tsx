@@ -11,6 +11,8 @@ export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Only as wide as its labels, for use inside a row. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   options,
   value,
   onChange,
+  compact = false,
   style,
   testID,
 }: SegmentedControlProps<Value>) {
@@ -41,7 +44,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !compact && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" align="center" tone={isSelected ? 'onAccent' : 'default'}>
@@ -64,8 +67,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     padding: spacing.xxs,
     borderRadius: radii.xl,
   },
+  growing: { flexGrow: 1 },
   target: {
-    flexGrow: 1,
     minWidth: sizes.posterMedium,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,

@@ -69,5 +69,5 @@ export function Stepper({
 
 const useStyles = createStyles(({ radii, sizes }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', borderRadius: radii.xl },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.control },
+  value: { flexShrink: 1, minWidth: sizes.control },
 }));

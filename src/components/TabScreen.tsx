@@ -57,6 +57,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 0 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -46,6 +46,7 @@ export function SymptomFields({ control }: EntryFieldProps) {
               )}
             </View>
             <SegmentedControl
+              compact
               label={t('diary.headache')}
               options={[
                 { value: false, label: t('common.no') },

@@ -58,7 +58,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     paddingStart: spacing.lg,
     borderRadius: radii.lg,
   },
-  message: { flexGrow: 1, paddingVertical: spacing.xs },
+  message: { flexGrow: 1, flexShrink: 0, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center' },
   undoButton: { paddingHorizontal: spacing.sm },
 }));

@@ -109,5 +109,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.none,
     textAlign: 'center',
   },
-  unit: { flexGrow: 1 },
+  unit: { flexGrow: 1, flexShrink: 0 },
 }));
