@@ -30,6 +30,8 @@ export function Input({ invalid = false, onFocus, onBlur, style, ...inputProps }
       keyboardAppearance={scheme}
       // iOS number pads have no return key, and get a Done bar only with this hint.
       enterKeyHint={inputProps.multiline ? undefined : 'done'}
+      // iOS reveals the caret in the innermost scroll view only, so the field grows instead.
+      scrollEnabled={false}
       {...getWebProps({ 'aria-invalid': invalid })}
       {...inputProps}
       onFocus={(event) => {

@@ -7,7 +7,7 @@ import { useScreenFocus } from './useScreenFocus';
 
 export interface ScreenProps extends Pick<
   ViewProps,
-  'children' | 'testID' | 'onAccessibilityEscape' | 'onMagicTap'
+  'children' | 'testID' | 'onAccessibilityEscape'
 > {
   /** False where a tab bar below the screen already clears the home indicator. */
   insetBottom?: boolean;
@@ -33,6 +33,8 @@ export function Screen({ insetBottom = true, role = 'main', children, ...viewPro
     >
       <View
         role={role}
+        // A flattened view would not receive the escape gesture from its children.
+        collapsable={false}
         {...focusProps}
         {...viewProps}
         style={[styles.screen, { paddingTop: insets.top, paddingBottom, paddingHorizontal }]}

@@ -27,7 +27,7 @@ export function TabBar<Key extends string>({ items, selected, onSelect }: TabBar
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View accessibilityRole={ROLES.bar} style={styles.tabs}>
+      <View accessibilityRole={ROLES.bar} collapsable={false} style={styles.tabs}>
         {items.map(({ key, label, icon }) => {
           const isSelected = key === selected;
           return (

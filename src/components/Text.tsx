@@ -10,6 +10,7 @@ import { useTranslation } from '@/i18n';
 import {
   getMaxFontScale,
   getTextStyle,
+  useFontScale,
   useMaxFontScale,
   useToneColor,
   type TextVariant,
@@ -53,20 +54,23 @@ export function Text({
   const { language: interfaceLanguage, isRtl } = useTranslation();
   const textLanguage = language ?? interfaceLanguage;
   const maxScale = useMaxFontScale(maxFontSizeMultiplier);
+  const isAboveMaxScale = useFontScale() > (maxScale ?? Infinity);
+  // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const fixedScale = fixedFontScale ?? (isAboveMaxScale ? maxScale : undefined);
   const color = useToneColor(tone);
   const headingLevel = heading === true ? 2 : heading || undefined;
 
   return (
     <NativeText
       role={headingLevel && 'heading'}
-      allowFontScaling={fixedFontScale === undefined}
+      allowFontScaling={fixedScale === undefined}
       maxFontSizeMultiplier={maxScale}
       accessibilityLanguage={textLanguage}
       lineBreakStrategyIOS="standard"
       {...getWebProps({ 'aria-level': headingLevel, lang: language })}
       {...textProps}
       style={[
-        getTextStyle(variant, textLanguage, maxScale, fixedFontScale),
+        getTextStyle(variant, textLanguage, maxScale, fixedScale),
         tabular ? styles.tabular : styles.wrapping,
         {
           color,

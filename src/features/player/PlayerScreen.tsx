@@ -67,10 +67,7 @@ function SessionView() {
     );
   }
   return (
-    <Screen
-      onMagicTap={() => sendPlayerCommand(isPaused ? 'resume' : 'pause')}
-      onAccessibilityEscape={() => openSheet('stop')}
-    >
+    <Screen onAccessibilityEscape={() => openSheet('stop')}>
       <View style={styles.column}>
         <PlayerHeader />
         <PlayerClip />

@@ -40,6 +40,8 @@ function useStackOptions(): NativeStackNavigationOptions {
   const { colors } = useTheme();
   return {
     headerShown: false,
+    // On iOS 26, a drag that misses a slider's thumb would otherwise go back.
+    fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? 'none' : 'default',
     contentStyle: { backgroundColor: colors.screen },
   };
