@@ -49,6 +49,14 @@ describe('iOS', () => {
     });
   });
 
+  test('adopts scenes, without which iOS 27 ends the launch', () => {
+    expect(readPlist('ios/Napewell/Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  test('declares the reason for sharing user defaults with the widget', () => {
+    expect(project.readText('ios/Napewell/PrivacyInfo.xcprivacy')).toContain('1C8F.1');
+  });
+
   test('asks for no permission but the local network of the development launcher', () => {
     const keys = Object.keys(readPlist('ios/Napewell/Info.plist'));
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
@@ -230,6 +238,10 @@ describe('Android', () => {
         packages: ['app.napewell.handsfree.HandsFreePackage'],
       },
     ]);
+  });
+
+  test("omits expo-widgets, whose WorkManager classes clash with the Android widget's", () => {
+    expect(autolinking.modules.map(({ packageName }) => packageName)).not.toContain('expo-widgets');
   });
 
   test.each(['expo-audio', 'expo-speech'])('builds %s from its patched source', (packageName) => {
