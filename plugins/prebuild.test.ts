@@ -215,6 +215,17 @@ describe('Android', () => {
     ]);
   });
 
+  test('the shortcuts open an activity that has a task of its own', async () => {
+    const { shortcuts } = await readXml(`${RESOURCE_DIRECTORY}/xml/shortcuts.xml`);
+    const { manifest } = await readXml(`${MODULE_DIRECTORY}/AndroidManifest.xml`);
+    for (const { intent } of shortcuts.shortcut) {
+      expect(manifest.application[0].activity[0].$).toMatchObject({
+        'android:name': intent[0].$['android:targetClass'],
+        'android:taskAffinity': '',
+      });
+    }
+  });
+
   test('has the shortcut and widget labels in every language', () => {
     const filePaths = readdirSync(path.join(project.root, RESOURCE_DIRECTORY), {
       recursive: true,

@@ -24,7 +24,7 @@ function createShortcutsXml(packageName: string, scheme: string): string {
       android:action="android.intent.action.VIEW"
       android:data="${scheme}://${route}"
       android:targetPackage="${packageName}"
-      android:targetClass="${packageName}.MainActivity" />
+      android:targetClass="app.napewell.handsfree.ShortcutActivity" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="${label}" />
     </capability-binding>
