@@ -16,6 +16,7 @@ export const device: Device = {
   // react-native-web always answers true.
   isScreenReaderEnabled: async () =>
     Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled(),
+  isInBackground: () => AppState.currentState === 'background',
   addForegroundListener(listener) {
     AppState.addEventListener('change', (status) => {
       if (status === 'active') listener();

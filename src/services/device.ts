@@ -13,6 +13,7 @@ export interface Device {
   createUuid(): string;
   /** False where the platform cannot tell. */
   isScreenReaderEnabled(): Promise<boolean>;
+  isInBackground(): boolean;
   /** Calls `listener` each time the app returns to the foreground, until the process ends. */
   addForegroundListener(listener: () => void): void;
 }

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 import { getTranslator, setInterfaceTranslator } from '@/i18n';
 import { createTranslator } from '@/i18n/translator';
 
-import { requestReminderPermission, useReminderStore } from './reminders';
+import { requestReminderPermission, startReminderSync, useReminderStore } from './reminders';
 import { updateSettings } from './settings';
 import { advanceTime, launchApp, relaunchApp } from '../../test/appHarness';
 import { createFakeReminders } from '../../test/fakes/reminders';
@@ -124,6 +124,19 @@ test('granting a denied permission in the system settings starts reminders on re
   reminders.currentPermission = 'granted';
   await returnToForeground();
   expect(reminders.triggers).toEqual(EXPECTED_TRIGGERS);
+});
+
+test.each([
+  ['foreground', 1],
+  ['background', 0],
+])('a launch in the %s schedules the triggers %i times', async (appState, expectedCount) => {
+  await launchWithPermission('granted');
+  await saveSettings();
+  const schedule = jest.spyOn(reminders, 'schedule').mockClear();
+  services.device.isInBackground = () => appState === 'background';
+  startReminderSync();
+  await advanceTime(0);
+  expect(schedule).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('launching does not show the prompt', async () => {

@@ -66,9 +66,11 @@ function handleSettingsChange(settings: ReminderSettings, previous: ReminderSett
 }
 
 export function startReminderSync(): void {
+  const { device } = getServices();
   useSettings.subscribe(handleSettingsChange);
   subscribeToTranslator(syncReminders);
   // The permission and the time zone can change while the app is in the background.
-  getServices().device.addForegroundListener(syncReminders);
-  void syncReminders();
+  device.addForegroundListener(syncReminders);
+  // A widget update launches the app too. Scheduling then would replace a reminder that is overdue.
+  if (!device.isInBackground()) void syncReminders();
 }

@@ -23,6 +23,7 @@ export async function createFakeServices(overrides = {}) {
       getLocale: () => services.device.locale,
       isScreenReaderEnabled: async () => false,
       createUuid: () => randomUUID(),
+      isInBackground: () => false,
       addForegroundListener: (listener) => foregroundListeners.add(listener),
     },
     flags: {
