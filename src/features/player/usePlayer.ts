@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { PlayerState } from '@/domain/player/types';
+import { getServices } from '@/services';
 import { useSessionStore } from '@/state/session/store';
 
 /**
@@ -18,11 +20,18 @@ export function usePlayer<Selection>(select: (player: PlayerState) => Selection)
 
   useEffect(() => {
     function updateSelection(): void {
+      // A session runs on a locked phone, where animations and clips would only drain the battery.
+      if (getServices().device.isInBackground()) return;
       const { session } = useSessionStore.getState();
       if (session) setSelection(selectShallow(session.player));
     }
     updateSelection();
-    return useSessionStore.subscribe(updateSelection);
+    const unsubscribeFromSession = useSessionStore.subscribe(updateSelection);
+    const appStateSubscription = AppState.addEventListener('change', updateSelection);
+    return () => {
+      unsubscribeFromSession();
+      appStateSubscription.remove();
+    };
   }, [selectShallow]);
 
   return selection;
