@@ -129,11 +129,18 @@ describe('playback', () => {
     expect(player.currentTime).toBe(1);
   });
 
-  it('tolerates a small drift across the loop boundary', () => {
-    const player = renderVisibleClip({ startedAt: NOW - 5000 });
-    player.currentTime = 5.9;
+  it('leaves drift late in the clip for the next loop', () => {
+    const player = renderVisibleClip({ startedAt: NOW - 4000 });
+    player.currentTime = 4.5;
     jest.advanceTimersByTime(1000);
-    expect(player.currentTime).toBe(5.9);
+    expect(player.currentTime).toBe(4.5);
+  });
+
+  it('tolerates a small drift across the loop boundary', () => {
+    const player = renderVisibleClip({ startedAt: NOW - 4900 });
+    player.currentTime = 0.1;
+    jest.advanceTimersByTime(1000);
+    expect(player.currentTime).toBe(0.1);
   });
 
   it('never seeks when startedAt is null', () => {

@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 const DRIFT_CHECK_INTERVAL_MS = 1000;
 /** A seek shows as a small jump, so drift below this is left alone. */
 const DRIFT_TOLERANCE_SECONDS = 0.25;
+/** A seek decodes from the clip's only keyframe. A longer one would itself cause new drift. */
+const MAX_CORRECTION_TIME_SECONDS = 2;
 
 /**
  * Plays or pauses a looping `player`. With a `startedAt` (epoch ms) it plays in phase with that
@@ -38,7 +40,8 @@ export function useClipPlayback(
   useEffect(() => {
     if (!playing || startedAt === null) return undefined;
     const intervalId = setInterval(() => {
-      if (player.playing) alignPlayer(player, startedAt, DRIFT_TOLERANCE_SECONDS);
+      if (!player.playing || player.currentTime > MAX_CORRECTION_TIME_SECONDS) return;
+      alignPlayer(player, startedAt, DRIFT_TOLERANCE_SECONDS);
     }, DRIFT_CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [player, playing, startedAt]);
