@@ -19,6 +19,10 @@ function renderScrubber({ isRtl }) {
   return selection.selectIndex;
 }
 
+function sendTouch(eventName, nativeEvent) {
+  fireEvent(screen.getByLabelText('Chart'), eventName, { nativeEvent });
+}
+
 test.each([
   [false, 1],
   [true, 5],
@@ -26,10 +30,17 @@ test.each([
   'with isRtl %s, a touch on the second bucket from the left selects index %i',
   (isRtl, expected) => {
     const selectIndex = renderScrubber({ isRtl });
-    fireEvent(screen.getByLabelText('Chart'), 'responderGrant', { nativeEvent: { locationX: 50 } });
+    sendTouch('responderGrant', { locationX: 50, pageX: 90 });
     expect(selectIndex).toHaveBeenCalledWith(expected);
   },
 );
+
+test('a drag follows the finger over another view', () => {
+  const selectIndex = renderScrubber({ isRtl: false });
+  sendTouch('responderGrant', { locationX: 50, pageX: 90 });
+  sendTouch('responderMove', { locationX: 5, pageX: 170 });
+  expect(selectIndex).toHaveBeenLastCalledWith(3);
+});
 
 test.each([
   ['increment', 4],

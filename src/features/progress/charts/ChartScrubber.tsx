@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
 import { Adjustable } from '@/components/Adjustable';
@@ -24,10 +25,17 @@ export function ChartScrubber({
   const { isRtl } = useTranslation();
   const { index, selectIndex } = selection;
   const lastIndex = bucketCount - 1;
+  const plotPageXRef = useRef(0);
 
   function selectTouchedBucket({ nativeEvent }: GestureResponderEvent): void {
-    const indexFromLeft = Math.floor(nativeEvent.locationX / bucketWidth);
+    const indexFromLeft = Math.floor((nativeEvent.pageX - plotPageXRef.current) / bucketWidth);
     selectIndex(isRtl ? lastIndex - indexFromLeft : indexFromLeft);
+  }
+
+  /** During a move on Android, `locationX` is relative to whichever view is under the finger. */
+  function startScrubbing(event: GestureResponderEvent): void {
+    plotPageXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    selectTouchedBucket(event);
   }
 
   return (
@@ -38,7 +46,7 @@ export function ChartScrubber({
       valueText={valueText}
       onChange={selectIndex}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={selectTouchedBucket}
+      onResponderGrant={startScrubbing}
       onResponderMove={selectTouchedBucket}
       style={StyleSheet.absoluteFill}
     />
