@@ -148,3 +148,10 @@ test('with a speech engine that fails, the Player asks the user to read', async 
   await getButton(page, 'Skip').click();
   await expect(page.getByTestId('player-status')).toHaveText('Read');
 });
+
+test('a clip that leaves the screen is unloaded', async ({ page }) => {
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  const firstVideo = await page.locator('video').elementHandle();
+  await getButton(page, 'Skip').click();
+  await expect.poll(() => firstVideo.evaluate((video) => video.readyState)).toBe(0);
+});
